@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.pritchel.journal';
+const DARK_BACKGROUND = '#121110';
+
+/** A development build needs these to reach Metro and to show its menu. */
+const DEVELOPMENT_PERMISSIONS = [
+  'android.permission.INTERNET',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+
+const config: ExpoConfig = {
+  name: 'Pritchel',
+  slug: 'pritchel',
+  scheme: 'pritchel',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // The phone's own backup holds the journal, so it must hold the preferences too.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // Android's cloud backup silently stops above 25 MB and would restore an old journal.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: DARK_BACKGROUND,
+    },
+    blockedPermissions: isDevelopmentBuild ? [] : DEVELOPMENT_PERMISSIONS,
+  },
+  plugins: [
+    ['./plugins/with-offline-ios', { isDevelopmentBuild }],
+    ['expo-router', { sitemap: false }],
+    'expo-font',
+    'expo-image',
+    'expo-localization',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 260, backgroundColor: DARK_BACKGROUND },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Pritchel uses the camera to photograph your pieces for their journal.',
+        photosPermission: 'Pritchel copies the photos that you choose into a piece’s journal.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

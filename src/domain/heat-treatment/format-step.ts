@@ -1,0 +1,22 @@
+import { joinDetails } from '../text';
+import { formatDuration, formatTemperature } from '../units/format-quantity';
+import type { UnitOptions } from '../units/units';
+import { QUENCH_MEDIUM_LABELS } from './quench-medium';
+import { type HeatTreatmentStep, TEMPERATURE_INDICATOR_LABELS } from './step';
+
+/** Returns a step's figures without its name: `2 × 200 °C · 2 h`, `Fast oil from 815 °C`. */
+export function formatStep(step: HeatTreatmentStep, options: UnitOptions): string {
+  if (step.type === 'quench') {
+    const mediumLabel = QUENCH_MEDIUM_LABELS[step.medium];
+    if (step.startTemperatureC === null) return mediumLabel;
+    return `${mediumLabel} from ${formatTemperature(step.startTemperatureC, options)}`;
+  }
+  const details = joinDetails([
+    step.temperatureC !== null && formatTemperature(step.temperatureC, options),
+    step.judgedBy !== null && TEMPERATURE_INDICATOR_LABELS[step.judgedBy],
+    step.holdMinutes !== null && formatDuration(step.holdMinutes, options),
+  ]);
+  if (step.cycleCount === 1) return details || 'Done';
+  if (step.temperatureC === null) return joinDetails([`${step.cycleCount} cycles`, details]);
+  return `${step.cycleCount} × ${details}`;
+}

@@ -1,0 +1,92 @@
+CREATE TABLE `estimate_lines` (
+	`projectId` text NOT NULL,
+	`sortIndex` integer NOT NULL,
+	`label` text NOT NULL,
+	`quantity` real NOT NULL,
+	`unitCostCents` integer NOT NULL,
+	PRIMARY KEY(`projectId`, `sortIndex`),
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `forging_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`date` text NOT NULL,
+	`heatCount` integer NOT NULL,
+	`dimensions` text NOT NULL,
+	`behaviours` text NOT NULL,
+	`note` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `forging_sessions_by_project` ON `forging_sessions` (`projectId`,`date`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `heat_treatments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`steelId` text,
+	`steelText` text NOT NULL,
+	`thicknessMm` real NOT NULL,
+	`date` text NOT NULL,
+	`steps` text NOT NULL,
+	`readings` text NOT NULL,
+	`note` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `heat_treatments_by_project` ON `heat_treatments` (`projectId`,`date`,`createdAt`,`id`);--> statement-breakpoint
+CREATE INDEX `heat_treatments_by_date` ON `heat_treatments` (`date`,`createdAt`,`id`);--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`fileName` text NOT NULL,
+	`caption` text NOT NULL,
+	`date` text NOT NULL,
+	`isCover` integer NOT NULL,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `photos_by_project` ON `photos` (`projectId`,`isCover`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `counters` (
+	`name` text PRIMARY KEY NOT NULL,
+	`lastValue` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `projects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`serialNumber` integer NOT NULL,
+	`name` text NOT NULL,
+	`type` text NOT NULL,
+	`steelId` text,
+	`steelText` text NOT NULL,
+	`technique` text NOT NULL,
+	`target` text NOT NULL,
+	`stock` text NOT NULL,
+	`deadline` text,
+	`notes` text NOT NULL,
+	`clientName` text NOT NULL,
+	`clientContact` text NOT NULL,
+	`clientBrief` text NOT NULL,
+	`isAbandoned` integer NOT NULL,
+	`status` text NOT NULL,
+	`searchText` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`updatedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `projects_serialNumber_unique` ON `projects` (`serialNumber`);--> statement-breakpoint
+CREATE INDEX `projects_by_activity` ON `projects` (`updatedAt`,`serialNumber`,`searchText`);--> statement-breakpoint
+CREATE INDEX `projects_by_status` ON `projects` (`status`,`updatedAt`,`serialNumber`);--> statement-breakpoint
+CREATE TABLE `stages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`sortIndex` integer NOT NULL,
+	`title` text NOT NULL,
+	`phase` text NOT NULL,
+	`completedDate` text,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `stages_by_project` ON `stages` (`projectId`);

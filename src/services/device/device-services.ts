@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import * as SplashScreen from 'expo-splash-screen';
+import { createDatabase } from '../database/database';
+import type { Services } from '../services';
+import { datePicker } from './date-picker';
+import { fileStorage } from './file-storage';
+import { playHaptic } from './haptics';
+import { encodeJpeg } from './jpeg-encoder';
+import { getDeviceLocale } from './locale';
+import { photoPicker } from './photo-picker';
+import { openSqliteDriver } from './sqlite-driver';
+
+/** Also holds the splash screen until `hideSplashScreen` is called. */
+export function createDeviceServices(): Services {
+  void SplashScreen.preventAutoHideAsync();
+  return {
+    database: createDatabase(openSqliteDriver),
+    preferences: AsyncStorage,
+    fileStorage,
+    photoPicker,
+    encodeJpeg,
+    datePicker,
+    locale: getDeviceLocale(),
+    getCurrentTime: Date.now,
+    generateId: randomUUID,
+    playHaptic,
+    openSystemSettings: openSettings,
+    hideSplashScreen: SplashScreen.hide,
+  };
+}

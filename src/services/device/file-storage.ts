@@ -1,0 +1,38 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import type { FileStorage, StoragePath } from '../interfaces/file-storage';
+
+function getUri(path: StoragePath): string {
+  const [root, ...segments] = path.split('/');
+  return Paths.join(root === 'cache' ? Paths.cache : Paths.document, ...segments);
+}
+
+function prepareDestination(path: StoragePath): File {
+  const file = new File(getUri(path));
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const fileStorage: FileStorage = {
+  getUri,
+  async importFile(sourceUri, path) {
+    await new File(sourceUri).move(prepareDestination(path));
+  },
+  async readLastBytes(path, byteCount) {
+    const file = new File(getUri(path));
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      handle.offset = Math.max(0, file.size - byteCount);
+      return handle.readBytes(byteCount);
+    } finally {
+      handle.close();
+    }
+  },
+  async listFileNames(directoryPath) {
+    const directory = new Directory(getUri(directoryPath));
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
+  async deleteFile(path) {
+    const file = new File(getUri(path));
+    if (file.exists) file.delete();
+  },
+};

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import type { ProjectInput } from '../../domain/projects/project';
+import { Card } from '../card';
+import { Section } from '../section';
+import { EstimateLinesField } from './estimate-lines-field';
+import { TextField } from './text-field';
+
+/** Edits the client and the estimate of the project in the enclosing `FormScreen`. */
+export function ClientFields(): ReactNode {
+  const { control } = useFormContext<ProjectInput>();
+  return (
+    <>
+      <Section title="Client">
+        <Card>
+          <TextField
+            control={control}
+            name="clientName"
+            label="Client name"
+            autoCapitalize="words"
+          />
+          <TextField
+            control={control}
+            name="clientContact"
+            label="Contact"
+            placeholder="Phone, email or address"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <TextField
+            control={control}
+            name="clientBrief"
+            label="Brief"
+            placeholder="What did they ask for?"
+            multiline
+          />
+        </Card>
+      </Section>
+      <Section title="Estimate">
+        <EstimateLinesField />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { HeatTreatmentListScreen as default } from '../../features/heat-treatment/list/heat-treatment-list-screen';

@@ -1,0 +1,1 @@
+export { EditHeatTreatmentScreen as default } from '../../../features/heat-treatment/form/heat-treatment-form-screens';

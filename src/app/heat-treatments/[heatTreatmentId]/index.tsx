@@ -1,0 +1,1 @@
+export { HeatTreatmentDetailScreen as default } from '../../../features/heat-treatment/detail/heat-treatment-detail-screen';

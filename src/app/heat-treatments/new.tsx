@@ -1,0 +1,1 @@
+export { NewHeatTreatmentScreen as default } from '../../features/heat-treatment/form/heat-treatment-form-screens';

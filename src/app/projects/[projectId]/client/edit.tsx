@@ -1,0 +1,1 @@
+export { ClientFormScreen as default } from '../../../../features/commissions/client-form-screen';

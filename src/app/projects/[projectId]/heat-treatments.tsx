@@ -1,0 +1,1 @@
+export { ProjectHeatTreatmentsScreen as default } from '../../../features/heat-treatment/list/project-heat-treatments-screen';

@@ -1,0 +1,37 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/button';
+import { QueryView, RecordLoader } from '../../../components/query-view';
+import { Screen } from '../../../components/screen';
+import { useProject, useProjectHeatTreatments } from '../../../context/project-queries';
+import { HeatTreatmentGroupCard } from './heat-treatment-group-card';
+import { NoHeatTreatments } from './no-heat-treatments';
+
+export function ProjectHeatTreatmentsScreen(): ReactNode {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const heatTreatmentsQuery = useProjectHeatTreatments(projectId);
+  const openForm = (): void =>
+    router.navigate({ pathname: '/heat-treatments/new', params: { projectId } });
+
+  return (
+    <RecordLoader query={useProject(projectId)} noun="piece">
+      {(project) => (
+        <Screen
+          title="Heat treatments"
+          footer={<Button icon={Plus} label="Record a heat treatment" onPress={openForm} />}
+        >
+          <QueryView query={heatTreatmentsQuery}>
+            {(heatTreatments) =>
+              heatTreatments.length === 0 ? (
+                <NoHeatTreatments />
+              ) : (
+                <HeatTreatmentGroupCard group={{ project, heatTreatments }} />
+              )
+            }
+          </QueryView>
+        </Screen>
+      )}
+    </RecordLoader>
+  );
+}

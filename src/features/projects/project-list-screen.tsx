@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/button';
+import { Chip, ChipScroller } from '../../components/chip';
+import { AnvilDrawing } from '../../components/drawings/anvil-drawing';
+import { EmptyState } from '../../components/empty-state';
+import { IconButton } from '../../components/icon-button';
+import { QueryView } from '../../components/query-view';
+import { Screen } from '../../components/screen';
+import { SearchField } from '../../components/search-field';
+import { useProjectCounts, useProjectList } from '../../context/project-queries';
+import { PROJECT_STATUS_LABELS, PROJECT_STATUSES } from '../../domain/projects/project-status';
+import type { ProjectCounts } from '../../services/database/project-list';
+import { setProjectFilter, useProjectFilter } from './project-filter-store';
+import { ProjectResults } from './project-results';
+
+function openProjectForm(): void {
+  router.navigate('/projects/new');
+}
+
+export function ProjectListScreen(): ReactNode {
+  const filter = useProjectFilter();
+  const listQuery = useProjectList(filter);
+  const countsQuery = useProjectCounts();
+  const hasProjects = (countsQuery.data?.total ?? 0) > 0;
+
+  return (
+    <Screen
+      variant="tab"
+      title="Projects"
+      isScrollable={false}
+      actions={
+        hasProjects && (
+          <IconButton
+            icon={Plus}
+            label="Create a piece"
+            variant="primary"
+            onPress={openProjectForm}
+          />
+        )
+      }
+    >
+      <QueryView query={countsQuery}>
+        {(counts) =>
+          hasProjects ? (
+            <>
+              <SearchField
+                label="Search pieces"
+                query={filter.query}
+                onChange={(query) => setProjectFilter({ query })}
+              />
+              <StatusFilter counts={counts} />
+              <ProjectResults filter={filter} listQuery={listQuery} />
+            </>
+          ) : (
+            <NoProjects />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function StatusFilter({ counts }: { counts: ProjectCounts }): ReactNode {
+  const selectedStatus = useProjectFilter((filter) => filter.status);
+  return (
+    <ChipScroller>
+      <Chip
+        label={`All ${counts.total}`}
+        isSelected={selectedStatus === null}
+        onPress={() => setProjectFilter({ status: null })}
+      />
+      {PROJECT_STATUSES.map((status) => (
+        <Chip
+          key={status}
+          label={`${PROJECT_STATUS_LABELS[status]} ${counts[status] ?? 0}`}
+          isSelected={selectedStatus === status}
+          onPress={() => setProjectFilter({ status })}
+        />
+      ))}
+    </ChipScroller>
+  );
+}
+
+function NoProjects(): ReactNode {
+  return (
+    <EmptyState
+      drawing={<AnvilDrawing />}
+      title="No pieces yet"
+      message="Give each piece a card. Its heats, quench, hardness and photos stay together, on this phone."
+      action={<Button icon={Plus} label="Create a piece" onPress={openProjectForm} />}
+    />
+  );
+}

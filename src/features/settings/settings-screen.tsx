@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from 'react';
+import { Card, ListCard } from '../../components/card';
+import { useReportedMutation } from '../../components/dialogs/use-reported-mutation';
+import { ChoiceInput } from '../../components/form/choice-field';
+import { PickerRow } from '../../components/form/picker-row';
+import { TextPromptSheet } from '../../components/form/text-prompt-sheet';
+import { Screen } from '../../components/screen';
+import { Section } from '../../components/section';
+import { Text } from '../../components/text';
+import { useServiceMutation } from '../../context/service-queries';
+import { useSettings } from '../../context/settings-context';
+import { currencySymbolSchema } from '../../domain/settings';
+import { updateSettings } from '../../services/settings';
+
+const UNIT_SYSTEM_LABELS = { metric: 'Metric · mm, °C', imperial: 'Imperial · in, °F' };
+const THEME_LABELS = { system: 'Match phone', dark: 'Dark', light: 'Light' };
+
+export function SettingsScreen(): ReactNode {
+  const settings = useSettings();
+  const changeSettings = useReportedMutation(updateSettings);
+  return (
+    <Screen title="Settings">
+      <Section title="Units">
+        <Card>
+          <ChoiceInput
+            label="Units"
+            isLabelHidden
+            options={UNIT_SYSTEM_LABELS}
+            value={settings.unitSystem}
+            onChange={(unitSystem) => changeSettings({ unitSystem })}
+          />
+          <Text variant="small" color="textSecondary">
+            Switching never changes a saved figure. Any field also takes the other units, such as
+            3/16″, 6 mm or 400 °F.
+          </Text>
+        </Card>
+        <CurrencyCard />
+      </Section>
+      <Section title="Theme">
+        <Card>
+          <ChoiceInput
+            label="Theme"
+            isLabelHidden
+            options={THEME_LABELS}
+            value={settings.theme}
+            onChange={(theme) => changeSettings({ theme })}
+          />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}
+
+function CurrencyCard(): ReactNode {
+  const { currencySymbol } = useSettings();
+  const saveSettings = useServiceMutation(updateSettings);
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <ListCard>
+        <PickerRow
+          label="Currency symbol"
+          valueText={currencySymbol}
+          onPress={() => setIsEditing(true)}
+        />
+      </ListCard>
+      {isEditing && (
+        <TextPromptSheet
+          title="Currency symbol"
+          label="Symbol"
+          initialText={currencySymbol}
+          schema={currencySymbolSchema}
+          onSave={(symbol) => saveSettings({ currencySymbol: symbol })}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconComponent } from '../../components/icon';
+import { FONT_FAMILIES, useColors } from '../../components/theme';
+
+const TAB_BAR_HEIGHT = 58;
+
+export function useTabBarOptions(): BottomTabNavigationOptions {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return {
+    headerShown: false,
+    tabBarLabelPosition: 'below-icon',
+    tabBarActiveTintColor: colors.accent,
+    tabBarInactiveTintColor: colors.textSecondary,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+    tabBarLabelStyle: {
+      fontFamily: FONT_FAMILIES.semibold,
+      fontWeight: 'normal',
+      fontSize: 12,
+      lineHeight: 16,
+    },
+  };
+}
+
+export function getTabOptions(title: string, icon: IconComponent): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon icon={icon} color={focused ? 'accent' : 'textSecondary'} size={24} />
+    ),
+  };
+}

@@ -1,0 +1,4 @@
+declare module '*.wasm' {
+  const assetUri: string;
+  export default assetUri;
+}

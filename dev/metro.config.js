@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
+// Watching `..` instead silently breaks Fast Refresh.
+config.watchFolders = ['../src', '../node_modules'].map((directory) =>
+  path.resolve(__dirname, directory),
+);
+
+module.exports = config;

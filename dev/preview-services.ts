@@ -1,0 +1,41 @@
+import { createDatabase } from '../src/services/database/database';
+import type { Services } from '../src/services/services';
+import { injectFailures } from './inject-failures';
+import { readPreviewOptions } from './preview-options';
+import { seedGeneratedProjects } from './sample/generated-projects';
+import { seedSampleWorkshop } from './sample/sample-workshop';
+import { browserDatePicker } from './stand-ins/browser-date-picker';
+import { createBrowserFileStorage } from './stand-ins/browser-file-storage';
+import { getBrowserLocale } from './stand-ins/browser-locale';
+import { createBrowserPhotoPicker, encodeJpegInBrowser } from './stand-ins/browser-photos';
+import { createBrowserPreferences } from './stand-ins/browser-preferences';
+import { openBrowserSqlDriver } from './stand-ins/browser-sql-driver';
+
+export async function createPreviewServices(): Promise<Services> {
+  const { sample, failures, deniedPermissions } = readPreviewOptions();
+  // Each sample has its own storage, so opening one never touches what was entered in the preview.
+  const storageName = sample === null ? 'pritchel' : `pritchel-sample${sample}`;
+  const driver = await openBrowserSqlDriver(storageName);
+
+  const services: Services = {
+    database: createDatabase(async () => driver),
+    preferences: createBrowserPreferences(storageName),
+    fileStorage: await createBrowserFileStorage(storageName),
+    photoPicker: createBrowserPhotoPicker(!deniedPermissions.includes('camera')),
+    encodeJpeg: encodeJpegInBrowser,
+    datePicker: browserDatePicker,
+    locale: getBrowserLocale(),
+    getCurrentTime: () => Date.now(),
+    generateId: () => crypto.randomUUID(),
+    playHaptic: () => {},
+    openSystemSettings: async () => alert('On a phone, this opens the app’s system settings.'),
+    hideSplashScreen: () => {},
+  };
+
+  if (sample !== null && (await services.database.open()).isNew) {
+    await (sample === ''
+      ? seedSampleWorkshop(services)
+      : seedGeneratedProjects(services, Number(sample)));
+  }
+  return injectFailures(services, driver, failures);
+}

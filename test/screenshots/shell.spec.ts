@@ -1,0 +1,30 @@
+import { pressButton, test } from '../support/browser';
+import { saveScreenshot } from '../support/screenshots';
+
+for (const [name, url] of Object.entries({
+  'shell-database-failure': '/?fail=open',
+  'shell-read-failure': '/?fail=read',
+  'shell-unknown-route': '/nowhere',
+  'shell-record-not-found': '/projects/deleted',
+})) {
+  test(name, async ({ page }) => {
+    await page.goto(url);
+    await saveScreenshot(page, name);
+  });
+}
+
+test('settings', async ({ page }) => {
+  await page.goto('/settings');
+  await saveScreenshot(page, 'settings');
+  await pressButton(page, /Currency symbol/);
+  await saveScreenshot(page, 'settings-currency');
+});
+
+test.describe(() => {
+  test.use({ isConsoleErrorExpected: true });
+
+  test('error boundary', async ({ page }) => {
+    await page.goto('/?fail=render');
+    await saveScreenshot(page, 'shell-crash');
+  });
+});

@@ -34,6 +34,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: DARK_BACKGROUND,
     },
+    // Without it, Android 12 and later delivers a timer's alert minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: isDevelopmentBuild ? [] : DEVELOPMENT_PERMISSIONS,
   },
   plugins: [
@@ -42,6 +44,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-image',
     'expo-localization',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#FF8A3D' }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     [

@@ -3,7 +3,7 @@ export type PreviewOptions = {
   sample: string | null;
   /** Operations that fail: `open`, `read`, `write`, `photo`, `render`. */
   failures: string[];
-  /** Permissions that are denied: `camera`. */
+  /** Permissions that are denied: `camera`, `notifications`. */
   deniedPermissions: string[];
 };
 

@@ -9,21 +9,31 @@ import { createBrowserFileStorage } from './stand-ins/browser-file-storage';
 import { getBrowserLocale } from './stand-ins/browser-locale';
 import { createBrowserPhotoPicker, encodeJpegInBrowser } from './stand-ins/browser-photos';
 import { createBrowserPreferences } from './stand-ins/browser-preferences';
+import { createBrowserSharing, printInBrowser } from './stand-ins/browser-sharing';
 import { openBrowserSqlDriver } from './stand-ins/browser-sql-driver';
+import { createRecordingNotifications } from './stand-ins/recording-notifications';
 
 export async function createPreviewServices(): Promise<Services> {
   const { sample, failures, deniedPermissions } = readPreviewOptions();
   // Each sample has its own storage, so opening one never touches what was entered in the preview.
   const storageName = sample === null ? 'pritchel' : `pritchel-sample${sample}`;
   const driver = await openBrowserSqlDriver(storageName);
+  const fileStorage = await createBrowserFileStorage(storageName);
 
   const services: Services = {
     database: createDatabase(async () => driver),
     preferences: createBrowserPreferences(storageName),
-    fileStorage: await createBrowserFileStorage(storageName),
+    fileStorage,
     photoPicker: createBrowserPhotoPicker(!deniedPermissions.includes('camera')),
     encodeJpeg: encodeJpegInBrowser,
     datePicker: browserDatePicker,
+    notifications: createRecordingNotifications(
+      deniedPermissions.includes('notifications') ? 'denied' : 'undetermined',
+    ),
+    printToPdf: printInBrowser,
+    shareFile: createBrowserSharing(fileStorage),
+    openUrl: async (url) => alert(`On a phone, this opens ${url}`),
+    acquireWakeLock: () => () => {},
     locale: getBrowserLocale(),
     getCurrentTime: () => Date.now(),
     generateId: () => crypto.randomUUID(),

@@ -82,6 +82,8 @@ async function insertGeneratedProject(
 
   await transaction.insert(forgingSessions).values(
     createRows(SESSION_COUNT, (rowIndex) => ({
+      kind: 'forge' as const,
+      durationMinutes: 45,
       heatCount: 4 + ((index + rowIndex) % 12),
       dimensions: createSize(155 + 5 * rowIndex, 29 + rowIndex, 6.5 - rowIndex / 4),
       behaviours: [],

@@ -13,6 +13,8 @@ import { drawSamplePhotos } from './sample-photos';
 import { SAMPLE_PROJECTS, type SampleProject } from './sample-projects';
 import { getOffsetDate, shiftClock } from './sample-time';
 
+const MINUTES_PER_HEAT = 5;
+
 /** Returns each project's id by its name. */
 export async function seedSampleJournal(services: Services): Promise<Map<string, string>> {
   const projectIds = new Map<string, string>();
@@ -43,7 +45,14 @@ async function seedProjectHistory(
 
   for (const [index, session] of sessions.entries()) {
     const date = getOffsetDate(services, 2 * (index - sessions.length));
-    await createForgingSession(services, projectId, { date, behaviours: [], note: '', ...session });
+    await createForgingSession(services, projectId, {
+      kind: 'forge',
+      date,
+      durationMinutes: MINUTES_PER_HEAT * (session.heatCount ?? 0),
+      behaviours: [],
+      note: '',
+      ...session,
+    });
   }
   for (const [index, heatTreatment] of heatTreatments.entries()) {
     const defaults = await getHeatTreatmentDefaults(services, projectId);

@@ -1,3 +1,4 @@
+import { strFromU8 } from 'fflate';
 import type { FileStorage, StoragePath } from '../../src/services/interfaces/file-storage';
 
 export type FileBytes = Uint8Array<ArrayBuffer>;
@@ -47,6 +48,11 @@ export function createMemoryFileStorage({
     writeBytes,
     deleteFile,
     importFile: async (sourceUri, path) => writeBytes(path, await readSource(sourceUri)),
+    writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
+    readBase64: async (path) => btoa(strFromU8(readBytes(path), true)),
+    deleteDirectory: async (directoryPath) => {
+      for (const path of listPaths(directoryPath)) await deleteFile(path);
+    },
     readLastBytes: async (path, byteCount) => readBytes(path).slice(-byteCount),
     listFileNames: async (directoryPath) => {
       const names = listPaths(directoryPath).map((path) =>

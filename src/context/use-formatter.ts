@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { type Dimensions, formatDimensions } from '../domain/dimensions';
+import { formatContentText } from '../domain/units/content-text';
 import {
   formatDuration,
   formatLength,
@@ -11,6 +12,7 @@ import {
   formatReferenceTemperature,
   formatTemperature,
 } from '../domain/units/format-quantity';
+import { formatMass } from '../domain/units/mass';
 import { LENGTH_UNITS, type Range, TEMPERATURE_UNITS } from '../domain/units/units';
 import { useServices } from './services-context';
 import { useSettings } from './settings-context';
@@ -28,6 +30,9 @@ export type Formatter = {
   /** For library figures, which imperial users see rounded to 5 °F. */
   formatReferenceTemperature: (temperatureC: number) => string;
   formatReferenceRange: (rangeC: Range) => string;
+  formatMass: (massGrams: number) => string;
+  /** Resolves the `{815C}` and `{6 mm|1/4 in}` figures of bundled text. */
+  formatContentText: (text: string) => string;
   formatDuration: (minutes: number) => string;
   formatMoney: (amountCents: number) => string;
 };
@@ -55,6 +60,8 @@ function createFormatter(options: FormatOptions): Formatter {
     formatTemperature: (temperatureC) => formatTemperature(temperatureC, options),
     formatReferenceTemperature: (temperatureC) => formatReferenceTemperature(temperatureC, options),
     formatReferenceRange: (rangeC) => formatReferenceRange(rangeC, options),
+    formatMass: (massGrams) => formatMass(massGrams, options),
+    formatContentText: (text) => formatContentText(text, options),
     formatDuration: (minutes) => formatDuration(minutes, options),
     formatMoney: (amountCents) => formatMoney(amountCents, options),
   };

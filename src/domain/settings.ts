@@ -21,6 +21,8 @@ export const settingsSchema = z.object({
   unitSystem: z.enum(UNIT_SYSTEMS),
   currencySymbol: currencySymbolSchema,
   theme: z.enum(['system', 'dark', 'light']),
+  shouldNotifyLowStock: z.boolean(),
+  shouldNotifyDailyTip: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -29,5 +31,7 @@ export function getDefaultSettings(locale: DeviceLocale): Settings {
     unitSystem: locale.unitSystem,
     currencySymbol: currencySymbolSchema.catch('$').parse(locale.currencySymbol),
     theme: 'system',
+    shouldNotifyLowStock: true,
+    shouldNotifyDailyTip: false,
   };
 }

@@ -1,7 +1,9 @@
 import type { DeviceLocale } from '../domain/settings';
 import type { Database } from './database/database';
 import type { DatePicker } from './interfaces/date-picker';
-import type { FileStorage } from './interfaces/file-storage';
+import type { FileStorage, StoragePath } from './interfaces/file-storage';
+import type { Notifications } from './interfaces/notifications';
+import type { PdfPrinter } from './interfaces/pdf-printer';
 import type { JpegEncoder, PhotoPicker } from './interfaces/photo-picker';
 import type { PreferenceStore } from './preferences';
 
@@ -15,6 +17,14 @@ export type Services = {
   photoPicker: PhotoPicker;
   encodeJpeg: JpegEncoder;
   datePicker: DatePicker;
+  notifications: Notifications;
+  printToPdf: PdfPrinter;
+  /** Opens the share sheet. It resolves on cancel too, and the receiver may read the file later. */
+  shareFile: (path: StoragePath, mimeType: string) => Promise<void>;
+  /** Hands a website or phone number to another app. Rejects when none takes it. */
+  openUrl: (url: string) => Promise<unknown>;
+  /** Keeps the display on until the returned function is called. */
+  acquireWakeLock: () => () => void;
   locale: DeviceLocale;
   /** Returns milliseconds since the epoch. */
   getCurrentTime: () => number;

@@ -1,3 +1,4 @@
+import { SHARED_FILES_DIRECTORY } from './interfaces/file-storage';
 import { deleteUnreferencedPhotoFiles } from './photo-files';
 import { recoverPendingPhotos } from './photos';
 import type { Services } from './services';
@@ -9,7 +10,7 @@ export async function startApp(services: Services): Promise<void> {
   // Next to a new database, existing photo files are the only trace of a lost journal: keep them.
   const tasks = isNew
     ? [storeFirstRunSettings]
-    : [deleteUnreferencedPhotoFiles, recoverPendingPhotos];
+    : [deleteUnreferencedPhotoFiles, recoverPendingPhotos, deleteSharedFiles];
   for (const runTask of tasks) {
     await runTask(services).catch((error: unknown) =>
       console.warn(`Start-up task failed: name=${runTask.name}`, error),
@@ -20,4 +21,8 @@ export async function startApp(services: Services): Promise<void> {
 /** Stores the locale's defaults, so that a later change of region does not relabel prices. */
 function storeFirstRunSettings(services: Services): Promise<void> {
   return updateSettings(services, {});
+}
+
+function deleteSharedFiles({ fileStorage }: Services): Promise<void> {
+  return fileStorage.deleteDirectory(SHARED_FILES_DIRECTORY);
 }

@@ -53,6 +53,7 @@ test.describe('the release configuration', () => {
   test('asks Android only for the permissions in use', () => {
     expect(listAndroidPermissions({ isBlocked: false })).toEqual([
       'READ_EXTERNAL_STORAGE',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);

@@ -34,7 +34,9 @@ export function seedProject(services, fields = {}) {
 export function seedForgingSession(services, projectId, fields = {}) {
   return createForgingSession(services, projectId, {
     date: '2027-01-14',
+    kind: 'forge',
     heatCount: 12,
+    durationMinutes: null,
     dimensions: EMPTY_DIMENSIONS,
     behaviours: [],
     note: '',

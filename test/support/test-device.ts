@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import initSqlJs from 'sql.js';
 import { createMemoryFileStorage } from '../../dev/stand-ins/memory-file-storage';
+import { createRecordingNotifications } from '../../dev/stand-ins/recording-notifications';
 import { createSqlJsDriver } from '../../dev/stand-ins/sql-js-driver';
 import { createDatabase } from '../../src/services/database/database';
 
@@ -70,6 +71,11 @@ export async function createUnopenedDevice({
     },
     encodeJpeg: jest.fn(async (sourceUri) => sourceUri),
     datePicker: { presentation: 'dialog', openDialog: jest.fn(async () => null) },
+    notifications: createRecordingNotifications('undetermined'),
+    printToPdf: jest.fn(async () => 'file:///printed.pdf'),
+    shareFile: jest.fn(async () => {}),
+    openUrl: jest.fn(async () => {}),
+    acquireWakeLock: jest.fn(() => jest.fn()),
     locale,
     getCurrentTime: () => device.currentTime,
     generateId: randomUUID,

@@ -1,8 +1,16 @@
 import { z } from 'zod';
 import { createDimensionsSchema } from '../dimensions';
 import { localDateSchema } from '../local-date';
-import { createRequiredNumberSchema, type NumberRule } from '../units/number-rule';
-import { LENGTH, UNITLESS } from '../units/quantities';
+import { createNumberSchema, type NumberRule } from '../units/number-rule';
+import { DURATION, LENGTH, UNITLESS } from '../units/quantities';
+
+export const SESSION_KINDS = ['forge', 'bench'] as const;
+export type SessionKind = (typeof SESSION_KINDS)[number];
+
+export const SESSION_KIND_LABELS: Record<SessionKind, string> = {
+  forge: 'Forging',
+  bench: 'Bench work',
+};
 
 export const STEEL_BEHAVIOURS = ['moved_well', 'cold_shut', 'cracked', 'decarb', 'warped'] as const;
 export type SteelBehaviour = (typeof STEEL_BEHAVIOURS)[number];
@@ -21,6 +29,12 @@ export const HEAT_COUNT_RULE: NumberRule = {
   max: 200,
   isInteger: true,
 };
+export const SESSION_DURATION_RULE: NumberRule = {
+  quantity: DURATION,
+  min: 0,
+  isMinExclusive: true,
+  max: 24 * 60,
+};
 export const SESSION_DIMENSION_RULE: NumberRule = {
   quantity: LENGTH,
   min: 0,
@@ -29,16 +43,40 @@ export const SESSION_DIMENSION_RULE: NumberRule = {
   isMaxExclusive: true,
 };
 
-export const forgingSessionInputSchema = z.object({
+/** A forge session has heats and may have a duration. A bench session has a duration and no heats. */
+export const forgingSessionFieldsSchema = z.object({
+  kind: z.enum(SESSION_KINDS),
   date: localDateSchema,
-  heatCount: createRequiredNumberSchema(HEAT_COUNT_RULE),
+  heatCount: createNumberSchema(HEAT_COUNT_RULE).nullable(),
+  durationMinutes: createNumberSchema(SESSION_DURATION_RULE).nullable(),
   dimensions: createDimensionsSchema(SESSION_DIMENSION_RULE),
   behaviours: z.array(z.enum(STEEL_BEHAVIOURS)),
   note: z.string().trim(),
 });
-export type ForgingSessionInput = z.infer<typeof forgingSessionInputSchema>;
+export type ForgingSessionInput = z.infer<typeof forgingSessionFieldsSchema>;
 export type ForgingSession = ForgingSessionInput & { id: string; projectId: string };
 
+export const forgingSessionInputSchema = z.preprocess(
+  (input: ForgingSessionInput) =>
+    input.kind === 'bench' ? { ...input, heatCount: null, behaviours: [] } : input,
+  forgingSessionFieldsSchema
+    .refine(({ kind, heatCount }) => kind === 'bench' || heatCount !== null, {
+      path: ['heatCount'],
+      error: 'Enter the number of heats.',
+    })
+    .refine(({ kind, durationMinutes }) => kind === 'forge' || durationMinutes !== null, {
+      path: ['durationMinutes'],
+      error: 'Enter the time that it took.',
+    }),
+);
+
 export function countHeats(sessions: ForgingSession[]): number {
-  return sessions.reduce((total, session) => total + session.heatCount, 0);
+  return sessions.reduce((total, session) => total + (session.heatCount ?? 0), 0);
+}
+
+/** Sums the logged time of one kind of session, or of both. */
+export function sumSessionMinutes(sessions: ForgingSession[], kind?: SessionKind): number {
+  return sessions
+    .filter((session) => kind === undefined || session.kind === kind)
+    .reduce((total, session) => total + (session.durationMinutes ?? 0), 0);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BAR_SHAPES } from '../bar-stock';
 import { createDimensionsSchema, EMPTY_DIMENSIONS, LENGTH_RULE } from '../dimensions';
 import { estimateLineSchema } from '../estimate';
 import { localDateSchema } from '../local-date';
@@ -16,13 +17,14 @@ export const PROJECT_TYPE_LABELS: Record<ProjectType, string> = {
   other: 'Other',
 };
 
-export const projectInputSchema = z.object({
+export const projectFieldsSchema = z.object({
   name: z.string().trim().min(1, 'Give the piece a name.'),
   type: z.enum(PROJECT_TYPES),
   steel: steelChoiceSchema,
   technique: z.string().trim(),
   target: createDimensionsSchema(LENGTH_RULE),
   stock: createDimensionsSchema(LENGTH_RULE),
+  stockShape: z.enum(BAR_SHAPES),
   deadline: localDateSchema.nullable(),
   notes: z.string().trim(),
   clientName: z.string().trim(),
@@ -30,7 +32,16 @@ export const projectInputSchema = z.object({
   clientBrief: z.string().trim(),
   estimateLines: z.array(estimateLineSchema),
 });
-export type ProjectInput = z.infer<typeof projectInputSchema>;
+export type ProjectInput = z.infer<typeof projectFieldsSchema>;
+
+/** Round and square stock has no thickness field: it is as thick as it is wide. */
+export const projectInputSchema = z.preprocess(
+  (input: ProjectInput) =>
+    input.stockShape === 'flat'
+      ? input
+      : { ...input, stock: { ...input.stock, thicknessMm: input.stock.widthMm } },
+  projectFieldsSchema,
+);
 
 export const EMPTY_PROJECT_INPUT: ProjectInput = {
   name: '',
@@ -39,6 +50,7 @@ export const EMPTY_PROJECT_INPUT: ProjectInput = {
   technique: '',
   target: EMPTY_DIMENSIONS,
   stock: EMPTY_DIMENSIONS,
+  stockShape: 'flat',
   deadline: null,
   notes: '',
   clientName: '',

@@ -33,8 +33,10 @@ function NewSessionForm({ projectId }: { projectId: string }): ReactNode {
   const form = useForm({
     resolver: zodResolver(forgingSessionInputSchema),
     defaultValues: {
+      kind: 'forge',
       date: useToday(),
       heatCount: null,
+      durationMinutes: null,
       dimensions: EMPTY_DIMENSIONS,
       behaviours: [],
       note: '',

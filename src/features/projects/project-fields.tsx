@@ -7,6 +7,7 @@ import { DateField } from '../../components/form/date-field';
 import { DimensionFields } from '../../components/form/dimension-fields';
 import { FoldedSection } from '../../components/form/folded-section';
 import { SteelField } from '../../components/form/steel-field';
+import { StockFields } from '../../components/form/stock-fields';
 import { TextField } from '../../components/form/text-field';
 import { Section } from '../../components/section';
 import { hasAnyDimension, LENGTH_RULE } from '../../domain/dimensions';
@@ -36,7 +37,7 @@ export function ProjectFields({ initialValues }: { initialValues: ProjectInput }
       <FoldedSection label="Starting stock" isInitiallyOpen={hasAnyDimension(initialValues.stock)}>
         <Section title="Starting stock">
           <Card>
-            <DimensionFields name="stock" labelPrefix="Stock" rule={LENGTH_RULE} />
+            <StockFields />
           </Card>
         </Section>
       </FoldedSection>

@@ -3,11 +3,13 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { DialogProvider } from '../../components/dialogs/dialog-context';
 import { useColors, useThemeName } from '../../components/theme';
+import { useNotificationTaps } from './use-notification-taps';
 
 /** A route file named `new` or `edit` is a form, and opens as a modal. */
 const FORM_ROUTE_NAME = /\/(new|edit)$/;
 
 export function RootStack(): ReactNode {
+  useNotificationTaps();
   const isDark = useThemeName() === 'dark';
   const { background, surface, text, border, accent } = useColors();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;

@@ -23,13 +23,14 @@ export async function selectProject(
   transaction: Transaction,
   projectId: string,
 ): Promise<Project | null> {
-  const { technique, target, stock, notes, clientContact, clientBrief } = projects;
+  const { technique, target, stock, stockShape, notes, clientContact, clientBrief } = projects;
   const [project] = await transaction
     .select({
       ...PROJECT_SUMMARY_COLUMNS,
       technique,
       target,
       stock,
+      stockShape,
       notes,
       clientContact,
       clientBrief,

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
 import * as SplashScreen from 'expo-splash-screen';
 import { createDatabase } from '../database/database';
 import type { Services } from '../services';
@@ -8,7 +9,10 @@ import { datePicker } from './date-picker';
 import { fileStorage } from './file-storage';
 import { playHaptic } from './haptics';
 import { encodeJpeg } from './jpeg-encoder';
+import { acquireWakeLock } from './keep-awake';
 import { getDeviceLocale } from './locale';
+import { createNotifications } from './notifications';
+import { printToPdf } from './pdf-printer';
 import { photoPicker } from './photo-picker';
 import { openSqliteDriver } from './sqlite-driver';
 
@@ -22,6 +26,11 @@ export function createDeviceServices(): Services {
     photoPicker,
     encodeJpeg,
     datePicker,
+    notifications: createNotifications(),
+    printToPdf,
+    shareFile: (path, mimeType) => shareAsync(fileStorage.getUri(path), { mimeType }),
+    openUrl: openURL,
+    acquireWakeLock,
     locale: getDeviceLocale(),
     getCurrentTime: Date.now,
     generateId: randomUUID,

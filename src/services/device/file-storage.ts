@@ -17,6 +17,10 @@ export const fileStorage: FileStorage = {
   async importFile(sourceUri, path) {
     await new File(sourceUri).move(prepareDestination(path));
   },
+  async writeText(path, text) {
+    prepareDestination(path).write(text);
+  },
+  readBase64: (path) => new File(getUri(path)).base64(),
   async readLastBytes(path, byteCount) {
     const file = new File(getUri(path));
     const handle = file.open(FileMode.ReadOnly);
@@ -30,6 +34,10 @@ export const fileStorage: FileStorage = {
   async listFileNames(directoryPath) {
     const directory = new Directory(getUri(directoryPath));
     return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
+  async deleteDirectory(directoryPath) {
+    const directory = new Directory(getUri(directoryPath));
+    if (directory.exists) directory.delete();
   },
   async deleteFile(path) {
     const file = new File(getUri(path));

@@ -1,13 +1,21 @@
 /** Relative to the app's container, whose absolute path changes with each iOS update. */
 export type StoragePath = `document/${string}` | `cache/${string}`;
 
+/** Files handed to the share sheet. The next launch deletes them, since a receiver may read them late. */
+export const SHARED_FILES_DIRECTORY = 'cache/shared';
+
 export type FileStorage = {
   getUri: (path: StoragePath) => string;
-  /** Moves a file that a picker or an encoder wrote, and creates the parent directories. */
+  /** Moves a file that a picker or an encoder wrote, and creates the parent directories. `path` must be unused. */
   importFile: (sourceUri: string, path: StoragePath) => Promise<void>;
+  /** Writes UTF-8, replaces an existing file and creates the parent directories. */
+  writeText: (path: StoragePath, text: string) => Promise<void>;
+  readBase64: (path: StoragePath) => Promise<string>;
   readLastBytes: (path: StoragePath, byteCount: number) => Promise<Uint8Array>;
   /** Returns no names when the directory is missing. */
   listFileNames: (directoryPath: StoragePath) => Promise<string[]>;
+  /** Deletes its contents too. Does nothing when the directory is missing. */
+  deleteDirectory: (directoryPath: StoragePath) => Promise<void>;
   /** Does nothing when the file is missing. */
   deleteFile: (path: StoragePath) => Promise<void>;
 };

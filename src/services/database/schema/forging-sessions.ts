@@ -1,6 +1,6 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Dimensions } from '../../../domain/dimensions';
-import type { SteelBehaviour } from '../../../domain/projects/forging-session';
+import { SESSION_KINDS, type SteelBehaviour } from '../../../domain/projects/forging-session';
 import { projects } from './projects';
 
 export const forgingSessions = sqliteTable(
@@ -10,8 +10,10 @@ export const forgingSessions = sqliteTable(
     projectId: text()
       .notNull()
       .references(() => projects.id, { onDelete: 'cascade' }),
+    kind: text({ enum: SESSION_KINDS }).notNull(),
     date: text().notNull(),
-    heatCount: integer().notNull(),
+    heatCount: integer(),
+    durationMinutes: real(),
     dimensions: text({ mode: 'json' }).$type<Dimensions>().notNull(),
     behaviours: text({ mode: 'json' }).$type<SteelBehaviour[]>().notNull(),
     note: text().notNull(),

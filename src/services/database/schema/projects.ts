@@ -1,4 +1,5 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { BAR_SHAPES } from '../../../domain/bar-stock';
 import type { Dimensions } from '../../../domain/dimensions';
 import { PROJECT_TYPES } from '../../../domain/projects/project';
 import { PROJECT_STATUSES } from '../../../domain/projects/project-status';
@@ -22,6 +23,7 @@ export const projects = sqliteTable(
     technique: text().notNull(),
     target: text({ mode: 'json' }).$type<Dimensions>().notNull(),
     stock: text({ mode: 'json' }).$type<Dimensions>().notNull(),
+    stockShape: text({ enum: BAR_SHAPES }).notNull(),
     deadline: text(),
     notes: text().notNull(),
     clientName: text().notNull(),

@@ -1,0 +1,13 @@
+import type { PdfPrinter } from '../../src/services/interfaces/pdf-printer';
+import type { Services } from '../../src/services/services';
+
+/** A page cannot write a PDF file, so the preview's "PDF" is the HTML that a phone would print. */
+export const printInBrowser: PdfPrinter = async (html) => URL.createObjectURL(new Blob([html]));
+
+/** Downloads the file where a phone would open the share sheet. */
+export function createBrowserSharing({ getUri }: Services['fileStorage']): Services['shareFile'] {
+  return async (path) => {
+    const download = path.replace(/.*\//, '').replace(/\.pdf$/, '.html');
+    Object.assign(document.createElement('a'), { href: getUri(path), download }).click();
+  };
+}

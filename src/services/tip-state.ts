@@ -1,0 +1,19 @@
+import { applyTipView, type TipState, tipStateSchema } from '../domain/daily-tip/tip-state';
+import { getLocalDate } from '../domain/local-date';
+import { type Preference, readPreference, writePreference } from './preferences';
+import type { Services } from './services';
+
+export const TIP_STATE_PREFERENCE: Preference<TipState> = {
+  key: 'tipState',
+  schema: tipStateSchema,
+};
+
+export function findTipState({ preferences }: Services): Promise<TipState | null> {
+  return readPreference(preferences, TIP_STATE_PREFERENCE);
+}
+
+export async function recordTipView(services: Services): Promise<void> {
+  const today = getLocalDate(services.getCurrentTime());
+  const state = applyTipView(await findTipState(services), today);
+  await writePreference(services.preferences, TIP_STATE_PREFERENCE, state);
+}

@@ -39,6 +39,14 @@ CREATE TABLE `heat_treatments` (
 --> statement-breakpoint
 CREATE INDEX `heat_treatments_by_project` ON `heat_treatments` (`projectId`,`date`,`createdAt`,`id`);--> statement-breakpoint
 CREATE INDEX `heat_treatments_by_date` ON `heat_treatments` (`date`,`createdAt`,`id`);--> statement-breakpoint
+CREATE TABLE `lesson_progress` (
+	`lessonId` integer PRIMARY KEY NOT NULL,
+	`level` integer NOT NULL,
+	`bestScore` integer NOT NULL,
+	`completedAt` integer,
+	CONSTRAINT "best_score_range" CHECK("lesson_progress"."bestScore" between 0 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text NOT NULL,

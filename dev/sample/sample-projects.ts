@@ -160,9 +160,21 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
       clientBrief:
         'Eight matching C-scrolls with fishtail ends for the side gate. Match the old railing, black wax finish.',
       estimateLines: [
-        { label: 'Flat bar 20 × 6', quantity: 5.5, unitCostCents: 420 },
-        { label: 'Forging and fitting', quantity: 7.5, unitCostCents: 5500 },
-        { label: 'Wax and fuel', quantity: 1, unitCostCents: 2850 },
+        {
+          kind: 'material',
+          label: 'Flat bar 20 × 6',
+          quantity: 5.5,
+          unit: 'm',
+          unitCostCents: 420,
+        },
+        {
+          kind: 'labour',
+          label: 'Forging and fitting',
+          quantity: 7.5,
+          unit: 'h',
+          unitCostCents: 5500,
+        },
+        { kind: 'material', label: 'Wax and fuel', quantity: 1, unit: '', unitCostCents: 2850 },
       ],
     },
     idleDayCount: 1,

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { createNumberSchema, type NumberRule } from './units/number-rule';
 import { MONEY, UNITLESS } from './units/quantities';
 
+export const ESTIMATE_LINE_KINDS = ['material', 'labour'] as const;
+
 export const ESTIMATE_QUANTITY_RULE: NumberRule = {
   quantity: UNITLESS,
   min: 0,
@@ -18,8 +20,10 @@ export const UNIT_COST_RULE: NumberRule = {
 };
 
 export const estimateLineSchema = z.object({
+  kind: z.enum(ESTIMATE_LINE_KINDS),
   label: z.string().trim().min(1, 'Say what this line is for.'),
   quantity: createNumberSchema(ESTIMATE_QUANTITY_RULE),
+  unit: z.string().trim(),
   unitCostCents: createNumberSchema(UNIT_COST_RULE),
 });
 export type EstimateLine = z.infer<typeof estimateLineSchema>;

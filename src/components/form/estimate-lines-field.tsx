@@ -18,7 +18,13 @@ import { NumberField } from './number-field';
 import { TextField } from './text-field';
 
 type EstimateValues = {
-  estimateLines: { label: string; quantity: number | null; unitCostCents: number | null }[];
+  estimateLines: {
+    kind: string;
+    unit: string;
+    label: string;
+    quantity: number | null;
+    unitCostCents: number | null;
+  }[];
 };
 
 /** Edits the `estimateLines` of the enclosing `FormScreen`. */
@@ -67,7 +73,9 @@ export function EstimateLinesField(): ReactNode {
         <ActionRow
           icon={Plus}
           label="Add estimate line"
-          onPress={() => append({ label: '', quantity: 1, unitCostCents: null })}
+          onPress={() =>
+            append({ kind: 'material', label: '', quantity: 1, unit: '', unitCostCents: null })
+          }
         />
         {fields.length > 0 && <RunningTotal />}
       </ListCard>

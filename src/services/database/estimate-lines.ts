@@ -7,9 +7,9 @@ export function selectEstimateLines(
   transaction: Transaction,
   projectId: string,
 ): Promise<EstimateLine[]> {
-  const { label, quantity, unitCostCents } = estimateLines;
+  const { kind, label, quantity, unit, unitCostCents } = estimateLines;
   return transaction
-    .select({ label, quantity, unitCostCents })
+    .select({ kind, label, quantity, unit, unitCostCents })
     .from(estimateLines)
     .where(eq(estimateLines.projectId, projectId))
     .orderBy(estimateLines.sortIndex);

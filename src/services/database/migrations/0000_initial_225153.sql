@@ -1,13 +1,45 @@
 CREATE TABLE `estimate_lines` (
 	`projectId` text NOT NULL,
 	`sortIndex` integer NOT NULL,
+	`kind` text DEFAULT 'material' NOT NULL,
 	`label` text NOT NULL,
 	`quantity` real NOT NULL,
+	`unit` text DEFAULT '' NOT NULL,
 	`unitCostCents` integer NOT NULL,
 	PRIMARY KEY(`projectId`, `sortIndex`),
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `estimate_taxes` (
+	`projectId` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`ratePercent` real NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `payments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`kind` text NOT NULL,
+	`date` text NOT NULL,
+	`amountCents` integer NOT NULL,
+	`note` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `payments_by_project` ON `payments` (`projectId`,`date`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `quotes` (
+	`projectId` text PRIMARY KEY NOT NULL,
+	`quoteNumber` integer NOT NULL,
+	`title` text NOT NULL,
+	`date` text NOT NULL,
+	`expiryDate` text,
+	`terms` text NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `quotes_quoteNumber_unique` ON `quotes` (`quoteNumber`);--> statement-breakpoint
 CREATE TABLE `forging_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text NOT NULL,

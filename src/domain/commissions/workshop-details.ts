@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { LARGE_MASS_UNITS } from '../units/mass';
+import { createNumberSchema, type NumberRule } from '../units/number-rule';
+import { MONEY, type Quantity } from '../units/quantities';
+import type { UnitSystem } from '../units/units';
+import { TAX_RATE_RULE } from './tax';
+
+export const MAX_MARK_SIDE_PX = 256;
+const MAX_MARK_TEXT_LENGTH = 12;
+
+/** Converts a price per gram to whole cents per kilogram or per pound. */
+export function getPricePerMassUnitCents(centsPerGram: number, unitSystem: UnitSystem): number {
+  return Math.round(centsPerGram * LARGE_MASS_UNITS[unitSystem].sizeGrams);
+}
+
+/** Stored in cents per gram; typed per kilogram or per pound. */
+const PRICE_PER_MASS: Quantity = {
+  getUnit: ({ currencySymbol, unitSystem }) =>
+    `${currencySymbol}/${LARGE_MASS_UNITS[unitSystem].symbol}`,
+  formatText: (centsPerGram, options) =>
+    MONEY.formatText(getPricePerMassUnitCents(centsPerGram, options.unitSystem), options),
+  parseText(text, options) {
+    const result = MONEY.parseText(text, options);
+    if ('error' in result) return result;
+    return { value: result.value / LARGE_MASS_UNITS[options.unitSystem].sizeGrams };
+  },
+};
+
+export const HOURLY_RATE_RULE: NumberRule = { quantity: MONEY, min: 0, max: 1e10, isInteger: true };
+export const STEEL_PRICE_RULE: NumberRule = { quantity: PRICE_PER_MASS, min: 0, max: 1e7 };
+
+export const workshopDetailsSchema = z.object({
+  name: z.string().trim(),
+  address: z.string().trim(),
+  contact: z.string().trim(),
+  markText: z
+    .string()
+    .trim()
+    .max(MAX_MARK_TEXT_LENGTH, `Use at most ${MAX_MARK_TEXT_LENGTH} characters.`),
+  /** Printed instead of `markText`. */
+  markJpegBase64: z.base64().nullable(),
+  hourlyRateCents: createNumberSchema(HOURLY_RATE_RULE).nullable(),
+  steelPriceCentsPerGram: createNumberSchema(STEEL_PRICE_RULE).nullable(),
+  taxName: z.string().trim(),
+  taxRatePercent: createNumberSchema(TAX_RATE_RULE).nullable(),
+  standardTerms: z.string().trim(),
+});
+export type WorkshopDetails = z.infer<typeof workshopDetailsSchema>;
+
+export const EMPTY_WORKSHOP_DETAILS: WorkshopDetails = {
+  name: '',
+  address: '',
+  contact: '',
+  markText: '',
+  markJpegBase64: null,
+  hourlyRateCents: null,
+  steelPriceCentsPerGram: null,
+  taxName: '',
+  taxRatePercent: null,
+  standardTerms: '',
+};

@@ -12,7 +12,7 @@ import { useColors } from './theme';
 /** Most reads end sooner than this, and a spinner would only flicker. */
 const SPINNER_DELAY_MS = 250;
 
-type Query<Data> = { data: Data | undefined; isError: boolean; refetch: () => unknown };
+export type Query<Data> = { data: Data | undefined; isError: boolean; refetch: () => unknown };
 type QueryViewProps<Data> = { query: Query<Data>; children: (data: Data) => ReactNode };
 
 /** Renders the loading, failed or loaded state of a query inside a screen. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createDimensionsSchema } from '../dimensions';
-import { localDateSchema } from '../local-date';
+import { createDimensionsSchema, EMPTY_DIMENSIONS } from '../dimensions';
+import { type LocalDate, localDateSchema } from '../local-date';
 import { createNumberSchema, type NumberRule } from '../units/number-rule';
 import { DURATION, LENGTH, UNITLESS } from '../units/quantities';
 
@@ -69,6 +69,18 @@ export const forgingSessionInputSchema = z.preprocess(
       error: 'Enter the time that it took.',
     }),
 );
+
+export function createEmptySessionInput(date: LocalDate): ForgingSessionInput {
+  return {
+    kind: 'forge',
+    date,
+    heatCount: null,
+    durationMinutes: null,
+    dimensions: EMPTY_DIMENSIONS,
+    behaviours: [],
+    note: '',
+  };
+}
 
 export function countHeats(sessions: ForgingSession[]): number {
   return sessions.reduce((total, session) => total + (session.heatCount ?? 0), 0);

@@ -8,3 +8,9 @@ export function formatTimer(durationMs: number): string {
     ? `${minutes}:${secondsText}`
     : `${hours}:${String(minutes).padStart(2, '0')}:${secondsText}`;
 }
+
+/** Returns `4:20` for 260 minutes. */
+export function formatHoursAndMinutes(durationMinutes: number): string {
+  const totalMinutes = Math.round(durationMinutes);
+  return `${Math.floor(totalMinutes / 60)}:${String(totalMinutes % 60).padStart(2, '0')}`;
+}

@@ -1,57 +1,55 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { FormScreen } from '../../components/form/form-screen';
 import { RecordLoader } from '../../components/query-view';
 import { useProject } from '../../context/project-queries';
 import { useServiceMutation, useServiceQuery } from '../../context/service-queries';
+import { useServices } from '../../context/services-context';
 import { useToday } from '../../context/today-context';
-import { EMPTY_DIMENSIONS } from '../../domain/dimensions';
-import {
-  type ForgingSession,
-  forgingSessionInputSchema,
-} from '../../domain/projects/forging-session';
+import { createEmptySessionInput } from '../../domain/projects/forging-session';
+import { convertToSessionInput } from '../../domain/projects/live-session';
 import {
   createForgingSession,
   deleteForgingSession,
   findForgingSession,
   updateForgingSession,
 } from '../../services/database/forging-sessions';
-import { SessionFields } from './session-fields';
+import { discardLiveSession, finishLiveSession } from '../../services/database/live-sessions';
+import { useLiveSession } from './live/live-session-queries';
+import { SessionForm } from './session-form';
 
 export function NewSessionScreen(): ReactNode {
   const { projectId = '' } = useLocalSearchParams<{ projectId?: string }>();
+  const today = useToday();
+  const saveSession = useServiceMutation(createForgingSession);
   return (
     <RecordLoader query={useProject(projectId)} noun="piece">
-      {(project) => <NewSessionForm projectId={project.id} />}
+      {() => (
+        <SessionForm
+          title="New session"
+          initialValues={createEmptySessionInput(today)}
+          onSave={(input) => saveSession(projectId, input)}
+        />
+      )}
     </RecordLoader>
   );
 }
 
-function NewSessionForm({ projectId }: { projectId: string }): ReactNode {
-  const form = useForm({
-    resolver: zodResolver(forgingSessionInputSchema),
-    defaultValues: {
-      kind: 'forge',
-      date: useToday(),
-      heatCount: null,
-      durationMinutes: null,
-      dimensions: EMPTY_DIMENSIONS,
-      behaviours: [],
-      note: '',
-    },
-  });
-  const saveSession = useServiceMutation(createForgingSession);
+/** Closing this form without saving leaves the live session paused. */
+export function FinishLiveSessionScreen(): ReactNode {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const { getCurrentTime } = useServices();
+  const saveSession = useServiceMutation(finishLiveSession);
   return (
-    <FormScreen
-      title="New session"
-      form={form}
-      saveLabel="Save session"
-      onSave={(input) => saveSession(projectId, input)}
-    >
-      <SessionFields />
-    </FormScreen>
+    <RecordLoader query={useLiveSession(projectId)} noun="session">
+      {({ session }) => (
+        <SessionForm
+          title="Finish session"
+          initialValues={convertToSessionInput(session, getCurrentTime())}
+          onSave={(input) => saveSession(projectId, input)}
+          deleteRecord={(services) => discardLiveSession(services, projectId)}
+        />
+      )}
+    </RecordLoader>
   );
 }
 
@@ -60,31 +58,17 @@ export function EditSessionScreen(): ReactNode {
   const sessionQuery = useServiceQuery(['forgingSession', sessionId], (services) =>
     findForgingSession(services, sessionId),
   );
-  return (
-    <RecordLoader query={sessionQuery} noun="session">
-      {(session) => <EditSessionForm session={session} />}
-    </RecordLoader>
-  );
-}
-
-function EditSessionForm({ session }: { session: ForgingSession }): ReactNode {
-  const form = useForm({
-    resolver: zodResolver(forgingSessionInputSchema),
-    defaultValues: session,
-  });
   const saveSession = useServiceMutation(updateForgingSession);
   return (
-    <FormScreen
-      title="Edit session"
-      form={form}
-      saveLabel="Save session"
-      onSave={(input) => saveSession(session, input)}
-      deletion={{
-        noun: 'session',
-        deleteRecord: (services) => deleteForgingSession(services, session),
-      }}
-    >
-      <SessionFields />
-    </FormScreen>
+    <RecordLoader query={sessionQuery} noun="session">
+      {(session) => (
+        <SessionForm
+          title="Edit session"
+          initialValues={session}
+          onSave={(input) => saveSession(session, input)}
+          deleteRecord={(services) => deleteForgingSession(services, session)}
+        />
+      )}
+    </RecordLoader>
   );
 }

@@ -17,10 +17,12 @@ import { useFormatter } from '../../context/use-formatter';
 import { formatShortDate } from '../../domain/local-date';
 import {
   type ForgingSession,
+  SESSION_KIND_LABELS,
   STEEL_BEHAVIOUR_LABELS,
   type SteelBehaviour,
 } from '../../domain/projects/forging-session';
 import type { Project } from '../../domain/projects/project';
+import { joinDetails } from '../../domain/text';
 
 const BEHAVIOUR_COLORS: Record<SteelBehaviour, ColorName> = {
   moved_well: 'success',
@@ -53,27 +55,21 @@ export function SessionsTab({ project }: { project: Project }): ReactNode {
 }
 
 function SessionCard({ session }: { session: ForgingSession }): ReactNode {
-  const { formatDimensions } = useFormatter();
-  const colors = useColors();
+  const { formatDimensions, formatDuration } = useFormatter();
+  const { kind, durationMinutes } = session;
+  const forgeTime =
+    kind === 'forge' && durationMinutes !== null ? formatDuration(durationMinutes) : null;
   return (
     <Card onPress={() => router.navigate(`/sessions/${session.id}/edit`)}>
       <Row>
-        <Column
-          gap="none"
-          align="center"
-          style={[styles.heatCount, { backgroundColor: getTint(colors.accent) }]}
-        >
-          <Text variant="figure" color="accent">
-            {session.heatCount}
-          </Text>
-          <Text variant="caption" color="accent">
-            {session.heatCount === 1 ? 'heat' : 'heats'}
-          </Text>
-        </Column>
+        <SessionFigure session={session} />
         <Column gap="none" isFlexible>
           <Text weight="semibold">{formatShortDate(session.date, useToday())}</Text>
           <Text variant="small" color="textSecondary">
-            {formatDimensions(session.dimensions) || 'Not measured'}
+            {joinDetails([
+              forgeTime ?? SESSION_KIND_LABELS[kind],
+              formatDimensions(session.dimensions),
+            ])}
           </Text>
         </Column>
         <Chevron />
@@ -94,8 +90,32 @@ function SessionCard({ session }: { session: ForgingSession }): ReactNode {
   );
 }
 
+/** The heats of a forge session, or the minutes of a bench session. */
+function SessionFigure({
+  session: { heatCount, durationMinutes },
+}: {
+  session: ForgingSession;
+}): ReactNode {
+  const color = heatCount === null ? 'info' : 'accent';
+  const heatUnit = heatCount === 1 ? 'heat' : 'heats';
+  return (
+    <Column
+      gap="none"
+      align="center"
+      style={[styles.figure, { backgroundColor: getTint(useColors()[color]) }]}
+    >
+      <Text variant="figure" color={color}>
+        {heatCount ?? Math.round(durationMinutes ?? 0)}
+      </Text>
+      <Text variant="caption" color={color}>
+        {heatCount === null ? 'min' : heatUnit}
+      </Text>
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
-  heatCount: {
+  figure: {
     minWidth: 60,
     padding: SPACING.xs,
     paddingBottom: SPACING.sm,

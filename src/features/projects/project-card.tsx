@@ -16,9 +16,12 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactNode
     <Card onPress={() => router.navigate(`/projects/${project.id}`)} style={styles.card}>
       <ProjectThumbnail project={project} size={84} />
       <Column gap="none" isFlexible>
-        <Text weight="semibold" numberOfLines={2}>
-          {project.name}
-        </Text>
+        <Row gap="sm" align="baseline">
+          <Text weight="semibold" numberOfLines={2} isFlexible>
+            {project.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">{`No. ${project.serialNumber}`}</Text>
+        </Row>
         <Text variant="small" color="textSecondary" numberOfLines={1}>
           {joinDetails([
             PROJECT_TYPE_LABELS[project.type],

@@ -1,8 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import Flame from 'lucide-react-native/icons/flame';
-import Plus from 'lucide-react-native/icons/plus';
+import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactNode, useState } from 'react';
-import { Button } from '../../components/button';
 import { Column, Row } from '../../components/layout';
 import { ProjectThumbnail } from '../../components/project-thumbnail';
 import { RecordLoader } from '../../components/query-view';
@@ -21,16 +18,20 @@ const TABS = ['Stages', 'Sessions', 'Shape', 'Photos', 'Client'] as const;
 type Tab = (typeof TABS)[number];
 type TabComponents = Record<Tab, ComponentType<{ project: Project }>>;
 
-/** Each tab is its own feature, so the route supplies `tabComponents`. */
+type ProjectDetailScreenProps = {
+  tabComponents: TabComponents;
+  SessionActions: ComponentType<{ projectId: string }>;
+};
+
+/** Each tab is its own feature, so the route supplies the components. */
 export function ProjectDetailScreen({
   tabComponents,
-}: {
-  tabComponents: TabComponents;
-}): ReactNode {
+  SessionActions,
+}: ProjectDetailScreenProps): ReactNode {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const [tab, setTab] = useState<Tab>('Stages');
   const TabComponent = tabComponents[tab];
-  const hasWorkActions = tab === 'Stages' || tab === 'Sessions';
+  const hasSessionActions = tab === 'Stages' || tab === 'Sessions';
 
   return (
     <RecordLoader query={useProject(projectId)} noun="piece">
@@ -38,7 +39,7 @@ export function ProjectDetailScreen({
         <Screen
           isScrollable={false}
           actions={<ProjectMenu project={project} />}
-          footer={hasWorkActions && <WorkActions projectId={project.id} />}
+          footer={hasSessionActions && <SessionActions projectId={project.id} />}
         >
           <ProjectHeader project={project} />
           <TabStrip tabs={TABS} selectedTab={tab} onSelect={setTab} />
@@ -72,27 +73,6 @@ function ProjectHeader({ project }: { project: Project }): ReactNode {
           <DeadlineText project={project} />
         </Row>
       </Column>
-    </Row>
-  );
-}
-
-function WorkActions({ projectId }: { projectId: string }): ReactNode {
-  const params = { projectId };
-  return (
-    <Row align="stretch">
-      <Button
-        icon={Flame}
-        label="Heat treat"
-        variant="secondary"
-        isFlexible
-        onPress={() => router.navigate({ pathname: '/heat-treatments/new', params })}
-      />
-      <Button
-        icon={Plus}
-        label="Log session"
-        isFlexible
-        onPress={() => router.navigate({ pathname: '/sessions/new', params })}
-      />
     </Row>
   );
 }

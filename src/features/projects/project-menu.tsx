@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Copy from 'lucide-react-native/icons/copy';
 import Flame from 'lucide-react-native/icons/flame';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -16,7 +17,7 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
   const setAbandoned = useReportedMutation(setProjectAbandoned);
   const deleteAction = useDeleteAction({
     noun: 'piece',
-    message: `“${project.name}” goes for good, with its stages, sessions, photos, estimate and heat treatments. To keep the record, abandon it instead.`,
+    message: `“${project.name}” goes for good, with its stages, sessions, photos, estimate, payments and heat treatments. To keep the record, abandon it instead.`,
     deleteRecord: (services) => deleteProject(services, project.id),
     // The screens underneath may show the deleted project's records.
     onDeleted: () => router.dismissAll(),
@@ -32,6 +33,11 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
       label: 'Heat treatments',
       icon: Flame,
       onSelect: () => router.navigate(`/projects/${project.id}/heat-treatments`),
+    },
+    {
+      label: 'Duplicate piece',
+      icon: Copy,
+      onSelect: () => router.navigate(`/projects/${project.id}/copies/new`),
     },
     project.status === 'abandoned'
       ? {

@@ -11,7 +11,8 @@ import {
   READING_CONDITION_LABELS,
 } from '../../domain/heat-treatment/hardness-reading';
 import type { HeatTreatment } from '../../domain/heat-treatment/heat-treatment';
-import { countHeats } from '../../domain/projects/forging-session';
+import { countHeats, sumSessionMinutes } from '../../domain/projects/forging-session';
+import { formatHoursAndMinutes } from '../../domain/units/format-timer';
 
 const PENDING_VALUE = '–';
 
@@ -23,7 +24,11 @@ export function WorkSummary({ projectId }: { projectId: string }): ReactNode {
     <Card onPress={() => router.navigate(`/projects/${projectId}/heat-treatments`)}>
       <Row>
         <Stat label="Heats" value={sessions ? String(countHeats(sessions)) : PENDING_VALUE} />
-        <Stat label="Sessions" value={String(sessions?.length ?? PENDING_VALUE)} />
+        <Stat
+          label="Worked"
+          value={sessions ? formatHoursAndMinutes(sumSessionMinutes(sessions)) : PENDING_VALUE}
+          unit="h"
+        />
         <HeatTreatmentStat heatTreatments={heatTreatments} />
         <Chevron />
       </Row>

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { ForgingSession, ForgingSessionInput } from '../../domain/projects/forging-session';
 import type { Services } from '../services';
+import type { Transaction } from './database';
 import { runProjectTransaction } from './project-activity';
 import { forgingSessions } from './schema/forging-sessions';
 
@@ -36,14 +37,25 @@ export function createForgingSession(
   projectId: string,
   input: ForgingSessionInput,
 ): Promise<void> {
-  return runProjectTransaction(services, projectId, async (transaction) => {
-    await transaction.insert(forgingSessions).values({
+  return runProjectTransaction(services, projectId, (transaction) =>
+    insertForgingSession(transaction, services, projectId, input),
+  );
+}
+
+export async function insertForgingSession(
+  transaction: Transaction,
+  services: Services,
+  projectId: string,
+  input: ForgingSessionInput,
+): Promise<void> {
+  await transaction
+    .insert(forgingSessions)
+    .values({
       ...input,
       id: services.generateId(),
       projectId,
       createdAt: services.getCurrentTime(),
     });
-  });
 }
 
 export function updateForgingSession(

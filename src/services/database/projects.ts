@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Project, ProjectInput } from '../../domain/projects/project';
 import { buildProjectSearchText } from '../../domain/projects/project-search';
-import { isUnmodifiedTemplate } from '../../domain/projects/stage-templates';
+import { getStageTemplate, isUnmodifiedTemplate } from '../../domain/projects/stage-templates';
 import type { Services } from '../services';
 import { incrementCounter } from './counters';
 import type { Transaction } from './database';
@@ -10,7 +10,7 @@ import { runProjectTransaction } from './project-activity';
 import { PROJECT_SUMMARY_COLUMNS } from './project-list';
 import { photos } from './schema/photos';
 import { projects } from './schema/projects';
-import { resetStagesToTemplate, selectStages } from './stages';
+import { replaceStages, selectStages } from './stages';
 
 type InputColumns = Omit<ProjectInput, 'steel' | 'estimateLines'> &
   Pick<typeof projects.$inferSelect, 'steelId' | 'steelText' | 'searchText'>;
@@ -65,7 +65,7 @@ export async function insertProject(
     createdAt,
     updatedAt: createdAt,
   });
-  await resetStagesToTemplate(transaction, services, id, input.type);
+  await replaceStages(transaction, services, id, getStageTemplate(input.type));
   await replaceEstimateLines(transaction, id, input.estimateLines);
   return id;
 }
@@ -89,7 +89,7 @@ export function updateProject(
       isTypeChanged &&
       isUnmodifiedTemplate(await selectStages(transaction, projectId), stored.type)
     ) {
-      await resetStagesToTemplate(transaction, services, projectId, input.type);
+      await replaceStages(transaction, services, projectId, getStageTemplate(input.type));
     }
   });
 }

@@ -1,8 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { getLocalDate } from '../../domain/local-date';
-import type { ProjectType } from '../../domain/projects/project';
 import type { Stage } from '../../domain/projects/stage';
-import { getStageTemplate } from '../../domain/projects/stage-templates';
+import type { StageTemplate } from '../../domain/projects/stage-templates';
 import type { Services } from '../services';
 import type { Transaction } from './database';
 import { runProjectTransaction } from './project-activity';
@@ -21,14 +20,15 @@ export function selectStages(transaction: Transaction, projectId: string): Promi
     .orderBy(stages.sortIndex);
 }
 
-export async function resetStagesToTemplate(
+export async function replaceStages(
   transaction: Transaction,
   { generateId }: Services,
   projectId: string,
-  projectType: ProjectType,
+  template: StageTemplate,
 ): Promise<void> {
-  const rows = getStageTemplate(projectType).map((stage, sortIndex) => ({
-    ...stage,
+  const rows = template.map(({ title, phase }, sortIndex) => ({
+    title,
+    phase,
     id: generateId(),
     projectId,
     sortIndex,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ClientTab } from '../../../features/commissions/client-tab';
+import { SessionActions } from '../../../features/forging-sessions/session-actions';
 import { SessionsTab } from '../../../features/forging-sessions/sessions-tab';
 import { PhotosTab } from '../../../features/photos/photos-tab';
 import { ProjectDetailScreen } from '../../../features/projects/project-detail-screen';
@@ -15,5 +16,5 @@ const TAB_COMPONENTS = {
 };
 
 export default function ProjectRoute(): ReactNode {
-  return <ProjectDetailScreen tabComponents={TAB_COMPONENTS} />;
+  return <ProjectDetailScreen tabComponents={TAB_COMPONENTS} SessionActions={SessionActions} />;
 }

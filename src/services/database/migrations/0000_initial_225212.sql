@@ -79,6 +79,15 @@ CREATE TABLE `lesson_progress` (
 	CONSTRAINT "best_score_range" CHECK("lesson_progress"."bestScore" between 0 and 5)
 );
 --> statement-breakpoint
+CREATE TABLE `live_sessions` (
+	`projectId` text PRIMARY KEY NOT NULL,
+	`startedAt` integer NOT NULL,
+	`heatOffsetsMs` text NOT NULL,
+	`accumulatedMs` integer NOT NULL,
+	`resumedAt` integer,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text NOT NULL,

@@ -1,0 +1,1 @@
+export { DuplicateProjectScreen as default } from '../../../../features/projects/duplicate-project-screen';

@@ -1,0 +1,1 @@
+export { FinishLiveSessionScreen as default } from '../../../../features/forging-sessions/session-form-screens';

@@ -1,0 +1,1 @@
+export { LiveForgingScreen as default } from '../../../../features/forging-sessions/live/live-forging-screen';

@@ -1,0 +1,33 @@
+import { duplicateProject } from '../../src/services/database/project-duplication';
+import { listProjects } from '../../src/services/database/project-list';
+import { addStage, listStages, setStageCompleted } from '../../src/services/database/stages';
+import { seedProject } from '../support/journal-fixtures';
+import { pressButton, renderApp, screen, selectMenuAction } from '../support/render-app';
+import { createTestDevice } from '../support/test-device';
+
+test('each copy gets a card with a new serial number', async () => {
+  const { services } = await createTestDevice();
+  await renderApp(services, `/projects/${await seedProject(services)}`);
+
+  await selectMenuAction('Duplicate piece');
+  await pressButton('More copies');
+  await pressButton('Make 2 copies');
+
+  expect(screen.getAllByText(/^No\. \d$/).map(({ props }) => props.children)).toEqual([
+    'No. 3',
+    'No. 2',
+    'No. 1',
+  ]);
+});
+
+test('a copy has the edited stage list, unticked', async () => {
+  const { services } = await createTestDevice();
+  const projectId = await seedProject(services);
+  await addStage(services, projectId, 'Sheath');
+  await setStageCompleted(services, projectId, (await listStages(services, projectId))[0].id, true);
+
+  await duplicateProject(services, projectId, 1);
+
+  const { items } = await listProjects(services, { status: null, query: 'No. 2' }, 0);
+  expect(items).toMatchObject([{ status: 'planned', stageCount: 10, completedStageCount: 0 }]);
+});

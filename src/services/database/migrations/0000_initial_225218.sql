@@ -141,4 +141,67 @@ CREATE TABLE `stages` (
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `stages_by_project` ON `stages` (`projectId`);
+CREATE INDEX `stages_by_project` ON `stages` (`projectId`);--> statement-breakpoint
+CREATE TABLE `consumables` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`quantity` real NOT NULL,
+	`lowThreshold` real NOT NULL,
+	`stepSize` real NOT NULL,
+	`supplierId` text,
+	`isAlerted` integer NOT NULL,
+	`sortKey` text NOT NULL,
+	`searchText` text NOT NULL,
+	FOREIGN KEY (`supplierId`) REFERENCES `suppliers`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `consumables_by_sort_key` ON `consumables` (`sortKey`,`id`,`searchText`);--> statement-breakpoint
+CREATE INDEX `consumables_by_supplier` ON `consumables` (`supplierId`,`sortKey`,`id`);--> statement-breakpoint
+CREATE INDEX `consumables_low_stock` ON `consumables` (`sortKey`,`id`) WHERE "consumables"."quantity" <= "consumables"."lowThreshold";--> statement-breakpoint
+CREATE TABLE `inventory_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`category` text NOT NULL,
+	`name` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`condition` text NOT NULL,
+	`size` text NOT NULL,
+	`steel` text NOT NULL,
+	`stockShape` text NOT NULL,
+	`stock` text NOT NULL,
+	`millHeatNumber` text NOT NULL,
+	`unitPriceCents` integer,
+	`supplierId` text,
+	`note` text NOT NULL,
+	`sortKey` text NOT NULL,
+	`searchText` text NOT NULL,
+	FOREIGN KEY (`supplierId`) REFERENCES `suppliers`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `inventory_items_by_sort_key` ON `inventory_items` (`sortKey`,`id`,`searchText`);--> statement-breakpoint
+CREATE INDEX `inventory_items_by_category` ON `inventory_items` (`category`,`sortKey`,`id`);--> statement-breakpoint
+CREATE INDEX `inventory_items_by_condition` ON `inventory_items` (`condition`,`sortKey`,`id`);--> statement-breakpoint
+CREATE INDEX `inventory_items_by_supplier` ON `inventory_items` (`supplierId`,`sortKey`,`id`);--> statement-breakpoint
+CREATE TABLE `maintenance_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`itemId` text NOT NULL,
+	`date` text NOT NULL,
+	`action` text NOT NULL,
+	`costCents` integer,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`itemId`) REFERENCES `inventory_items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `maintenance_entries_by_item` ON `maintenance_entries` (`itemId`,`date`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `suppliers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`goods` text NOT NULL,
+	`website` text NOT NULL,
+	`phone` text NOT NULL,
+	`note` text NOT NULL,
+	`sortKey` text NOT NULL,
+	`searchText` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `suppliers_by_sort_key` ON `suppliers` (`sortKey`,`id`);

@@ -22,5 +22,11 @@ export const heatTreatments = sqliteTable(
   (table) => [
     index('heat_treatments_by_project').on(table.projectId, table.date, table.createdAt, table.id),
     index('heat_treatments_by_date').on(table.date, table.createdAt, table.id),
+    index('heat_treatments_by_steel').on(
+      table.steelId,
+      table.steelText,
+      table.date,
+      table.createdAt,
+    ),
   ],
 );

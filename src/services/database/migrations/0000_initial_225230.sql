@@ -71,6 +71,7 @@ CREATE TABLE `heat_treatments` (
 --> statement-breakpoint
 CREATE INDEX `heat_treatments_by_project` ON `heat_treatments` (`projectId`,`date`,`createdAt`,`id`);--> statement-breakpoint
 CREATE INDEX `heat_treatments_by_date` ON `heat_treatments` (`date`,`createdAt`,`id`);--> statement-breakpoint
+CREATE INDEX `heat_treatments_by_steel` ON `heat_treatments` (`steelId`,`steelText`,`date`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `lesson_progress` (
 	`lessonId` integer PRIMARY KEY NOT NULL,
 	`level` integer NOT NULL,
@@ -142,6 +143,34 @@ CREATE TABLE `stages` (
 );
 --> statement-breakpoint
 CREATE INDEX `stages_by_project` ON `stages` (`projectId`);--> statement-breakpoint
+CREATE TABLE `recipes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`steelId` text,
+	`steelText` text NOT NULL,
+	`steps` text NOT NULL,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `run_items` (
+	`runId` text NOT NULL,
+	`projectId` text NOT NULL,
+	`steelId` text,
+	`steelText` text NOT NULL,
+	`thicknessMm` real NOT NULL,
+	`note` text NOT NULL,
+	PRIMARY KEY(`runId`, `projectId`),
+	FOREIGN KEY (`runId`) REFERENCES `runs`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `run_items_by_project` ON `run_items` (`projectId`);--> statement-breakpoint
+CREATE TABLE `runs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`steps` text NOT NULL,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `consumables` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

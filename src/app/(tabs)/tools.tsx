@@ -1,0 +1,1 @@
+export { ToolsHubScreen as default } from '../../features/tools/hub/tools-hub-screen';

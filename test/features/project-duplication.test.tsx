@@ -13,11 +13,9 @@ test('each copy gets a card with a new serial number', async () => {
   await pressButton('More copies');
   await pressButton('Make 2 copies');
 
-  expect(screen.getAllByText(/^No\. \d$/).map(({ props }) => props.children)).toEqual([
-    'No. 3',
-    'No. 2',
-    'No. 1',
-  ]);
+  // The list positions its rows absolutely, so their order in the tree is arbitrary.
+  const serialLabels = screen.getAllByText(/^No\. \d$/).map(({ props }) => props.children);
+  expect(serialLabels.sort()).toEqual(['No. 1', 'No. 2', 'No. 3']);
 });
 
 test('a copy has the edited stage list, unticked', async () => {

@@ -1,14 +1,12 @@
 import {
   getDefaultThicknessMm,
-  type HeatTreatmentInput,
+  type HeatTreatmentDefaults,
 } from '../domain/heat-treatment/heat-treatment';
 import { REFERENCE_THICKNESS_MM } from '../domain/heat-treatment/quench-medium';
 import { EMPTY_STEEL_CHOICE } from '../domain/steels/steel-choice';
 import { listForgingSessions } from './database/forging-sessions';
 import { findProject } from './database/projects';
 import type { Services } from './services';
-
-export type HeatTreatmentDefaults = Pick<HeatTreatmentInput, 'projectId' | 'steel' | 'thicknessMm'>;
 
 /** Returns what a new heat treatment takes from its project. `projectId` is `''` when there is none. */
 export async function getHeatTreatmentDefaults(

@@ -28,6 +28,7 @@ export const heatTreatmentFormSchema = z.object({
 export type HeatTreatmentDraft = z.input<typeof heatTreatmentFormSchema>;
 export type HeatTreatmentInput = z.output<typeof heatTreatmentFormSchema>;
 export type HeatTreatment = HeatTreatmentInput & { id: string };
+export type HeatTreatmentDefaults = Pick<HeatTreatmentInput, 'projectId' | 'steel' | 'thicknessMm'>;
 
 /** Returns the latest measured thickness, else the target's, else 4 mm. `sessions` is chronological. */
 export function getDefaultThicknessMm(

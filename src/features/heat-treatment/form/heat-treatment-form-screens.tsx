@@ -8,6 +8,7 @@ import { useServiceMutation, useServiceQuery } from '../../../context/service-qu
 import { useToday } from '../../../context/today-context';
 import {
   type HeatTreatment,
+  type HeatTreatmentDefaults,
   heatTreatmentFormSchema,
 } from '../../../domain/heat-treatment/heat-treatment';
 import {
@@ -19,10 +20,7 @@ import {
   createHeatTreatment,
   updateHeatTreatment,
 } from '../../../services/database/heat-treatments';
-import {
-  getHeatTreatmentDefaults,
-  type HeatTreatmentDefaults,
-} from '../../../services/heat-treatment-defaults';
+import { getHeatTreatmentDefaults } from '../../../services/heat-treatment-defaults';
 import { useHeatTreatment } from '../heat-treatment-queries';
 import { HeatTreatmentFields } from './heat-treatment-fields';
 

@@ -1,0 +1,12 @@
+import { getSteelName, type SteelChoice } from '../steels/steel-choice';
+import { splitSearchTerms } from '../text';
+
+export function hasSteel(choice: SteelChoice): boolean {
+  return getSteelName(choice) !== '';
+}
+
+/** Free text matches whatever its case, accents and spacing: `Leaf-spring` is `leaf spring`. */
+export function isSameSteel(first: SteelChoice, second: SteelChoice): boolean {
+  if (first.id !== null || second.id !== null) return first.id === second.id;
+  return splitSearchTerms(first.text).join('') === splitSearchTerms(second.text).join('');
+}

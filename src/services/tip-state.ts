@@ -1,5 +1,5 @@
 import { applyTipView, type TipState, tipStateSchema } from '../domain/daily-tip/tip-state';
-import { getLocalDate } from '../domain/local-date';
+import type { LocalDate } from '../domain/local-date';
 import { type Preference, readPreference, writePreference } from './preferences';
 import type { Services } from './services';
 
@@ -12,8 +12,7 @@ export function findTipState({ preferences }: Services): Promise<TipState | null
   return readPreference(preferences, TIP_STATE_PREFERENCE);
 }
 
-export async function recordTipView(services: Services): Promise<void> {
-  const today = getLocalDate(services.getCurrentTime());
+export async function recordTipView(services: Services, today: LocalDate): Promise<void> {
   const state = applyTipView(await findTipState(services), today);
   await writePreference(services.preferences, TIP_STATE_PREFERENCE, state);
 }

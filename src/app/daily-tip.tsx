@@ -1,0 +1,1 @@
+export { DailyTipScreen as default } from '../features/daily-tip/daily-tip-screen';

@@ -27,7 +27,11 @@ export const consumableInputSchema = z.object({
 });
 export type ConsumableDraft = z.input<typeof consumableInputSchema>;
 export type ConsumableInput = z.output<typeof consumableInputSchema>;
-export type Consumable = ConsumableInput & { id: string; supplierName: string | null };
+export type Consumable = ConsumableInput & {
+  id: string;
+  isAlerted: boolean;
+  supplierName: string | null;
+};
 
 export const EMPTY_CONSUMABLE_DRAFT: ConsumableDraft = {
   name: '',
@@ -72,4 +76,11 @@ export function formatAmount(
 ): string {
   const parts = getAmountParts(quantity, unit, decimalSeparator);
   return `${parts.value} ${parts.unit}`.trim();
+}
+
+export function formatRemainingAmount(
+  { quantity, unit }: ConsumableInput,
+  decimalSeparator: DecimalSeparator,
+): string {
+  return quantity === 0 ? 'None left' : `${formatAmount(quantity, unit, decimalSeparator)} left`;
 }

@@ -1,0 +1,1 @@
+export { EditConsumableScreen as default } from '../../../features/shop/consumables/consumable-form-screens';

@@ -1,0 +1,1 @@
+export { ConsumableDetailScreen as default } from '../../../features/shop/consumables/consumable-detail-screen';

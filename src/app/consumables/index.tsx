@@ -1,0 +1,1 @@
+export { ConsumablesScreen as default } from '../../features/shop/consumables/consumables-screen';

@@ -1,0 +1,1 @@
+export { NewConsumableScreen as default } from '../../features/shop/consumables/consumable-form-screens';

@@ -1,0 +1,1 @@
+export { HandleMaterialsScreen as default } from '../features/shop/handle-materials/handle-materials-screen';

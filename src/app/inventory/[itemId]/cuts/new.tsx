@@ -1,0 +1,1 @@
+export { BarCutScreen as default } from '../../../../features/shop/cuts/bar-cut-screen';

@@ -1,0 +1,1 @@
+export { EditItemScreen as default } from '../../../features/shop/inventory/item-form-screens';

@@ -1,0 +1,1 @@
+export { ItemDetailScreen as default } from '../../../features/shop/inventory/item-detail-screen';

@@ -1,0 +1,1 @@
+export { NewMaintenanceScreen as default } from '../../../../features/shop/maintenance/maintenance-form-screens';

@@ -1,0 +1,1 @@
+export { NewSupplierScreen as default } from '../../features/shop/suppliers/supplier-form-screens';

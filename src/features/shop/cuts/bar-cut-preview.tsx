@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { CardHeader } from '../../../components/card';
+import { Row } from '../../../components/layout';
+import { Stat } from '../../../components/stat';
+import { Text } from '../../../components/text';
+import { useFormatter } from '../../../context/use-formatter';
+import { applyBarCut, type BarCut } from '../../../domain/shop/bar-cut';
+import { calculateItemMassGrams, formatBarSize } from '../../../domain/shop/bar-item';
+import { getItemName, type InventoryItem } from '../../../domain/shop/inventory-item';
+import { formatCount } from '../../../domain/text';
+import { formatLength } from '../../../domain/units/format-quantity';
+import { getMassParts } from '../../../domain/units/mass';
+import type { UnitOptions } from '../../../domain/units/units';
+import { BarCutDrawing } from './bar-cut-drawing';
+
+const MISSING_FIGURE = '–';
+
+/** `cut` is null until the user has typed a length that the bar can supply. */
+export function BarCutPreview({ bar, cut }: { bar: InventoryItem; cut: BarCut | null }): ReactNode {
+  const { options, formatMoney } = useFormatter();
+  const massGrams = cut && calculateItemMassGrams(bar, cut.piece.lengthMm);
+  const massParts =
+    massGrams === null ? { value: MISSING_FIGURE } : getMassParts(massGrams, options);
+  const priceCents = cut && cut.piece.priceCents;
+  return (
+    <>
+      <CardHeader title={getItemName(bar)} detail={formatBarSize(bar, options)} />
+      <BarCutDrawing cut={cut} />
+      <Row>
+        <Stat label="Mass of the piece" {...massParts} />
+        {bar.unitPriceCents !== null && (
+          <Stat
+            label="Steel cost"
+            value={priceCents === null ? MISSING_FIGURE : formatMoney(priceCents)}
+          />
+        )}
+      </Row>
+      <Text variant="small" color="textSecondary">
+        {cut === null
+          ? `On the rack: ${formatCount(bar.quantity, 'bar')}.`
+          : `Left on the rack: ${describeRemainingStock(bar, cut, options)}.`}
+      </Text>
+    </>
+  );
+}
+
+function describeRemainingStock(bar: InventoryItem, cut: BarCut, options: UnitOptions): string {
+  const { updatedBar, offcut } = applyBarCut(bar, cut);
+  const barsText = formatCount(updatedBar.quantity, 'full bar');
+  if (cut.remainder === null) return updatedBar.quantity === 0 ? 'nothing' : barsText;
+  const lengthText = formatLength(cut.remainder.lengthMm, options);
+  return offcut === null ? lengthText : `${barsText} and an offcut of ${lengthText}`;
+}

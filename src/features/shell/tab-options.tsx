@@ -13,6 +13,11 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarLabelPosition: 'below-icon',
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.textSecondary,
+    tabBarBadgeStyle: {
+      backgroundColor: colors.danger,
+      color: colors.onAccent,
+      fontFamily: FONT_FAMILIES.semibold,
+    },
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
     tabBarLabelStyle: {
       fontFamily: FONT_FAMILIES.semibold,
@@ -29,5 +34,13 @@ export function getTabOptions(title: string, icon: IconComponent): BottomTabNavi
     tabBarIcon: ({ focused }) => (
       <Icon icon={icon} color={focused ? 'accent' : 'textSecondary'} size={24} />
     ),
+  };
+}
+
+export function getLowStockBadgeOptions(lowStockCount: number): BottomTabNavigationOptions {
+  if (lowStockCount === 0) return {};
+  return {
+    tabBarBadge: lowStockCount,
+    tabBarAccessibilityLabel: `Shop, ${lowStockCount} low on stock`,
   };
 }

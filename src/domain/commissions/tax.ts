@@ -4,6 +4,7 @@ import type { FormatOptions } from '../units/format-quantity';
 import { createRequiredNumberSchema, type NumberRule } from '../units/number-rule';
 import { createPlainQuantity } from '../units/quantities';
 
+export const DEFAULT_TAX_NAME = 'Tax';
 export const TAX_RATE_RULE: NumberRule = { quantity: createPlainQuantity('%'), min: 0, max: 100 };
 
 export const taxSchema = z.object({

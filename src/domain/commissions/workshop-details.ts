@@ -1,11 +1,13 @@
 import { z } from 'zod';
+import type { PixelSize } from '../projects/photo';
+import { joinDetails } from '../text';
 import { LARGE_MASS_UNITS } from '../units/mass';
 import { createNumberSchema, type NumberRule } from '../units/number-rule';
 import { MONEY, type Quantity } from '../units/quantities';
 import type { UnitSystem } from '../units/units';
-import { TAX_RATE_RULE } from './tax';
+import { DEFAULT_TAX_NAME, type Tax, TAX_RATE_RULE } from './tax';
 
-export const MAX_MARK_SIDE_PX = 256;
+const MAX_MARK_SIDE_PX = 256;
 const MAX_MARK_TEXT_LENGTH = 12;
 
 /** Converts a price per gram to whole cents per kilogram or per pound. */
@@ -59,3 +61,19 @@ export const EMPTY_WORKSHOP_DETAILS: WorkshopDetails = {
   taxRatePercent: null,
   standardTerms: '',
 };
+
+/** Returns null for a workshop that charges no tax. */
+export function getWorkshopTax({ taxName, taxRatePercent }: WorkshopDetails): Tax | null {
+  if (taxRatePercent === null) return null;
+  return { name: taxName || DEFAULT_TAX_NAME, ratePercent: taxRatePercent };
+}
+
+/** Shrinks the longer side to 256 px, which keeps the image small enough for a preference. */
+export function getMarkImageSize({ width, height }: PixelSize): PixelSize {
+  const divisor = Math.max(MAX_MARK_SIDE_PX, width, height) / MAX_MARK_SIDE_PX;
+  return { width: Math.ceil(width / divisor), height: Math.ceil(height / divisor) };
+}
+
+export function formatContactLine({ address, contact }: WorkshopDetails): string {
+  return joinDetails([...address.split('\n'), ...contact.split('\n')]);
+}

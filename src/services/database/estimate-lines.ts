@@ -21,8 +21,8 @@ export async function replaceEstimateLines(
   lines: EstimateLine[],
 ): Promise<void> {
   await transaction.delete(estimateLines).where(eq(estimateLines.projectId, projectId));
-  if (lines.length === 0) return;
-  await transaction
-    .insert(estimateLines)
-    .values(lines.map((line, sortIndex) => ({ ...line, projectId, sortIndex })));
+  // One statement for all lines could exceed SQLite's limit on bound parameters.
+  for (const [sortIndex, line] of lines.entries()) {
+    await transaction.insert(estimateLines).values({ ...line, projectId, sortIndex });
+  }
 }

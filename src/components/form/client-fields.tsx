@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
+import type { LineSuggestion } from '../../domain/commissions/line-suggestions';
 import type { ProjectInput } from '../../domain/projects/project';
 import { Card } from '../card';
 import { Section } from '../section';
 import { EstimateLinesField } from './estimate-lines-field';
 import { TextField } from './text-field';
 
+type ClientFieldsProps = { lineSuggestions?: LineSuggestion[] };
+
 /** Edits the client and the estimate of the project in the enclosing `FormScreen`. */
-export function ClientFields(): ReactNode {
+export function ClientFields({ lineSuggestions = [] }: ClientFieldsProps): ReactNode {
   const { control } = useFormContext<ProjectInput>();
   return (
     <>
@@ -26,6 +29,7 @@ export function ClientFields(): ReactNode {
             placeholder="Phone, email or address"
             autoCapitalize="none"
             autoCorrect={false}
+            multiline
           />
           <TextField
             control={control}
@@ -37,7 +41,7 @@ export function ClientFields(): ReactNode {
         </Card>
       </Section>
       <Section title="Estimate">
-        <EstimateLinesField />
+        <EstimateLinesField suggestions={lineSuggestions} />
       </Section>
     </>
   );

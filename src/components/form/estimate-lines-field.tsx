@@ -1,95 +1,62 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useFormatter } from '../../context/use-formatter';
+import type { LineSuggestion } from '../../domain/commissions/line-suggestions';
 import {
   calculateEstimateCents,
-  ESTIMATE_QUANTITY_RULE,
-  UNIT_COST_RULE,
+  type EstimateLine,
+  type EstimateLineDraft,
+  isPricedLine,
 } from '../../domain/estimate';
-import { isValidNumber } from '../../domain/units/number-rule';
-import { Card, ListCard } from '../card';
-import { IconButton } from '../icon-button';
-import { Column, Row } from '../layout';
+import { ListCard } from '../card';
 import { ActionRow, ValueRow } from '../list-row';
-import { FieldRow } from './field-frame';
-import { NumberField } from './number-field';
-import { TextField } from './text-field';
+import { EstimateLineCard, type EstimateValues } from './estimate-line-card';
+import { LineSuggestionRow } from './line-suggestion-row';
 
-type EstimateValues = {
-  estimateLines: {
-    kind: string;
-    unit: string;
-    label: string;
-    quantity: number | null;
-    unitCostCents: number | null;
-  }[];
+const EMPTY_LINE: EstimateLineDraft = {
+  kind: 'material',
+  label: '',
+  quantity: 1,
+  unit: '',
+  unitCostCents: null,
 };
 
 /** Edits the `estimateLines` of the enclosing `FormScreen`. */
-export function EstimateLinesField(): ReactNode {
+export function EstimateLinesField({ suggestions }: { suggestions: LineSuggestion[] }): ReactNode {
   const { control } = useFormContext<EstimateValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'estimateLines' });
+  // Adding a suggestion twice would charge the same hours or steel twice.
+  const unusedSuggestions = suggestions.filter(
+    ({ line }) => !fields.some(({ label }) => label === line.label),
+  );
   return (
     <>
       {fields.map((field, index) => (
-        <Card key={field.id}>
-          <Row gap="sm" align="flex-end">
-            <Column isFlexible>
-              <TextField
-                control={control}
-                name={`estimateLines.${index}.label`}
-                label={`Line ${index + 1}`}
-                placeholder="Steel, handle, labour…"
-              />
-            </Column>
-            <IconButton
-              icon={Trash}
-              label={`Remove line ${index + 1}`}
-              variant="plain"
-              onPress={() => remove(index)}
-            />
-          </Row>
-          <FieldRow>
-            <NumberField
-              control={control}
-              name={`estimateLines.${index}.quantity`}
-              label="Quantity"
-              accessibleLabel={`Line ${index + 1} quantity`}
-              rule={ESTIMATE_QUANTITY_RULE}
-            />
-            <NumberField
-              control={control}
-              name={`estimateLines.${index}.unitCostCents`}
-              label="Unit cost"
-              accessibleLabel={`Line ${index + 1} unit cost`}
-              rule={UNIT_COST_RULE}
-            />
-          </FieldRow>
-        </Card>
+        <EstimateLineCard key={field.id} index={index} onRemove={() => remove(index)} />
       ))}
       <ListCard>
-        <ActionRow
-          icon={Plus}
-          label="Add estimate line"
-          onPress={() =>
-            append({ kind: 'material', label: '', quantity: 1, unit: '', unitCostCents: null })
-          }
-        />
-        {fields.length > 0 && <RunningTotal />}
+        <ActionRow icon={Plus} label="Add estimate line" onPress={() => append(EMPTY_LINE)} />
+        {unusedSuggestions.map((suggestion) => (
+          <LineSuggestionRow
+            key={suggestion.source}
+            suggestion={suggestion}
+            onPress={() => append(suggestion.line, { shouldFocus: false })}
+          />
+        ))}
+        {fields.length > 0 && <RunningSubtotal />}
       </ListCard>
     </>
   );
 }
 
-function RunningTotal(): ReactNode {
+/** Returns the lines of the enclosing `FormScreen` whose numbers are complete. */
+export function usePricedLines(): EstimateLine[] {
+  return useWatch<EstimateValues, 'estimateLines'>({ name: 'estimateLines' }).filter(isPricedLine);
+}
+
+function RunningSubtotal(): ReactNode {
   const { formatMoney } = useFormatter();
-  const lines = useWatch<EstimateValues, 'estimateLines'>({ name: 'estimateLines' });
-  const completeLines = lines.flatMap(({ quantity, unitCostCents }) =>
-    isValidNumber(quantity, ESTIMATE_QUANTITY_RULE) && isValidNumber(unitCostCents, UNIT_COST_RULE)
-      ? [{ quantity, unitCostCents }]
-      : [],
-  );
-  return <ValueRow label="Total" value={formatMoney(calculateEstimateCents(completeLines))} />;
+  const subtotalCents = calculateEstimateCents(usePricedLines());
+  return <ValueRow label="Total before tax" value={formatMoney(subtotalCents)} />;
 }

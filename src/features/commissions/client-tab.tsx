@@ -1,74 +1,79 @@
-import { router } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
 import Handshake from 'lucide-react-native/icons/handshake';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { ListCard } from '../../components/card';
 import { EmptyState, IconMedallion } from '../../components/empty-state';
-import { IconTile } from '../../components/icon';
-import { ListRow } from '../../components/list-row';
+import { Column } from '../../components/layout';
 import { NoteCard } from '../../components/note-card';
+import { QueryView } from '../../components/query-view';
 import { ScrollPane } from '../../components/scroll-pane';
-import { Section } from '../../components/section';
-import { Text } from '../../components/text';
-import { useFormatter } from '../../context/use-formatter';
-import { calculateEstimateCents, type EstimateLine } from '../../domain/estimate';
+import type { Commission } from '../../domain/commissions/commission';
+import { calculateBalance } from '../../domain/commissions/totals';
 import { hasClientDetails, type Project } from '../../domain/projects/project';
+import { ClientRow } from './client-row';
+import { useCommission } from './commission-queries';
+import { DocumentsCard } from './documents/documents-card';
+import { EarningsSection } from './estimate/earnings-section';
+import { EstimateSection } from './estimate/estimate-section';
+import { openBuildCard, openClientForm } from './navigation';
+import { BalanceCard } from './payments/balance-card';
+import { PaymentsSection } from './payments/payments-section';
 
 export function ClientTab({ project }: { project: Project }): ReactNode {
-  const openClientForm = (): void => router.navigate(`/projects/${project.id}/client/edit`);
+  return (
+    <QueryView query={useCommission(project.id)}>
+      {(commission) => commission && <CommissionPane commission={commission} />}
+    </QueryView>
+  );
+}
 
-  if (!hasClientDetails(project)) {
-    return (
-      <EmptyState
-        drawing={<IconMedallion icon={Handshake} />}
-        title="No client yet"
-        message="Making this for someone? Keep their brief and your estimate with the piece."
-        action={<Button icon={Plus} label="Add client and estimate" onPress={openClientForm} />}
-      />
-    );
+function CommissionPane({ commission }: { commission: Commission }): ReactNode {
+  const { project, tax, payments } = commission;
+  const hasEstimate = project.estimateLines.length > 0;
+
+  if (!hasClientDetails(project) && payments.length === 0) {
+    return <NoClient projectId={project.id} />;
   }
   return (
     <ScrollPane>
+      {hasEstimate && (
+        <BalanceCard balance={calculateBalance(project.estimateLines, tax, payments)} />
+      )}
       <ListCard>
-        <ListRow
-          leading={<IconTile icon={User} />}
-          title={project.clientName || 'No client named'}
-          subtitle={project.clientContact}
-        />
+        <ClientRow project={project} />
       </ListCard>
+      <DocumentsCard commission={commission} />
       <NoteCard title="Brief" text={project.clientBrief} />
-      {project.estimateLines.length > 0 && <EstimateSection lines={project.estimateLines} />}
-      <Button
-        icon={Pencil}
-        label="Edit client and estimate"
-        variant="secondary"
-        onPress={openClientForm}
-      />
+      <EstimateSection commission={commission} />
+      <PaymentsSection projectId={project.id} payments={payments} />
+      {hasEstimate && <EarningsSection commission={commission} />}
     </ScrollPane>
   );
 }
 
-function EstimateSection({ lines }: { lines: EstimateLine[] }): ReactNode {
-  const { formatMoney, formatNumber } = useFormatter();
+function NoClient({ projectId }: { projectId: string }): ReactNode {
   return (
-    <Section title="Estimate">
-      <ListCard>
-        {lines.map((line, index) => (
-          <ListRow
-            key={index}
-            title={line.label}
-            subtitle={`${formatNumber(line.quantity, 4)} × ${formatMoney(line.unitCostCents)}`}
-            trailing={<Text>{formatMoney(calculateEstimateCents([line]))}</Text>}
+    <EmptyState
+      drawing={<IconMedallion icon={Handshake} />}
+      title="No client yet"
+      message="Making this for someone? Keep their brief, your quote and their payments with the piece."
+      action={
+        <Column gap="sm">
+          <Button
+            icon={Plus}
+            label="Add client and estimate"
+            onPress={() => openClientForm(projectId)}
           />
-        ))}
-        <ListRow
-          title="Total"
-          trailing={<Text variant="figure">{formatMoney(calculateEstimateCents(lines))}</Text>}
-        />
-      </ListCard>
-    </Section>
+          <Button
+            icon={Award}
+            label="Build card"
+            variant="secondary"
+            onPress={() => openBuildCard(projectId)}
+          />
+        </Column>
+      }
+    />
   );
 }

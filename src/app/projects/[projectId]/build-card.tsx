@@ -1,0 +1,1 @@
+export { BuildCardScreen as default } from '../../../features/commissions/documents/build-card-screen';

@@ -1,0 +1,1 @@
+export { QuoteFormScreen as default } from '../../../../features/commissions/documents/quote-form-screen';

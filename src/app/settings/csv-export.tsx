@@ -1,0 +1,1 @@
+export { CsvExportScreen as default } from '../../features/commissions/csv-export-screen';

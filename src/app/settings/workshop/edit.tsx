@@ -1,0 +1,1 @@
+export { WorkshopFormScreen as default } from '../../../features/commissions/workshop/workshop-form-screen';

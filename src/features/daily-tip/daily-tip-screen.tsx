@@ -1,48 +1,36 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
-import { Badge } from '../../components/badge';
 import { Notice } from '../../components/banner';
 import { Button } from '../../components/button';
 import { Card, ListCard } from '../../components/card';
 import { ContentLinkList } from '../../components/content-link-list';
-import { ContentText } from '../../components/content-text';
 import { IconTile } from '../../components/icon';
-import { Row } from '../../components/layout';
 import { ListRow } from '../../components/list-row';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
-import { Text } from '../../components/text';
 import { useSettings } from '../../context/settings-context';
 import { useToday } from '../../context/today-context';
-import { CONTENT_TOPIC_LABELS } from '../../domain/content-topic';
-import { getDailyTip } from '../../domain/daily-tip/tips';
-import { formatDayAndMonth } from '../../domain/local-date';
+import { getDailyTip, listRecentTipDates } from '../../domain/daily-tip/tips';
 import { StreakCard } from './streak-card';
 import { useTipState } from './tip-queries';
+import { TipText } from './tip-text';
 import { useTipView } from './use-tip-view';
 
 export function DailyTipScreen(): ReactNode {
   const today = useToday();
-  const tip = getDailyTip(today);
   return (
     <Screen title="Today’s tip">
-      <Card>
-        <Row justify="space-between">
-          <Badge label={CONTENT_TOPIC_LABELS[tip.topic]} color="accent" />
-          <Text variant="caption" color="textSecondary">
-            {formatDayAndMonth(today)}
-          </Text>
-        </Row>
-        <Text role="heading" variant="title">
-          {tip.title}
-        </Text>
-        <ContentText text={tip.body} />
-      </Card>
-      <ContentLinkList links={tip.links} />
+      <TipText date={today} titleVariant="title" />
+      <ContentLinkList links={getDailyTip(today).links} />
       <Section title="A tip a day">
         <Streak />
         <ReminderCard />
+      </Section>
+      <Section title="In case you missed them">
+        {listRecentTipDates(today).map((date) => (
+          <TipText key={date} date={date} titleVariant="section" />
+        ))}
       </Section>
     </Screen>
   );

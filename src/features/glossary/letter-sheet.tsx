@@ -35,5 +35,5 @@ export function LetterSheet({ letters, isOpen, onSelect, onClose }: LetterSheetP
 }
 
 const styles = StyleSheet.create({
-  letter: { minWidth: 51, minHeight: 51, borderRadius: RADII.field },
+  letter: { minWidth: 52, minHeight: 52, borderRadius: RADII.field },
 });

@@ -1,11 +1,11 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Cog from 'lucide-react-native/icons/cog';
 import Cylinder from 'lucide-react-native/icons/cylinder';
-import Ear from 'lucide-react-native/icons/ear';
 import Flame from 'lucide-react-native/icons/flame';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Glasses from 'lucide-react-native/icons/glasses';
 import Hand from 'lucide-react-native/icons/hand';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Skull from 'lucide-react-native/icons/skull';
 import Wind from 'lucide-react-native/icons/wind';
 import type { IconComponent } from '../../components/icon';
@@ -21,5 +21,5 @@ export const HAZARD_ICONS: Record<HazardId, IconComponent> = {
   dust: Wind,
   'gas-forge': Cylinder,
   chemicals: FlaskConical,
-  'noise-and-heat': Ear,
+  'noise-and-heat': HeartPulse,
 };

@@ -17,7 +17,7 @@ export function TroubleshootingScreen(): ReactNode {
               key={id}
               title={title}
               subtitle={summary}
-              leading={<SymptomDrawing symptomId={id} width={92} />}
+              leading={<SymptomDrawing symptomId={id} width={84} />}
               onPress={() => router.navigate(`/troubleshooting/${id}`)}
             />
           ))}

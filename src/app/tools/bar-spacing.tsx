@@ -1,0 +1,1 @@
+export { BarSpacingScreen as default } from '../../features/tools/bar-spacing/bar-spacing-screen';

@@ -1,0 +1,1 @@
+export { BevelScreen as default } from '../../features/tools/bevel/bevel-screen';

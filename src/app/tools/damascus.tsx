@@ -1,0 +1,1 @@
+export { DamascusScreen as default } from '../../features/tools/damascus/damascus-screen';

@@ -1,0 +1,1 @@
+export { EdgeAnglesScreen as default } from '../../features/tools/edge-angles/edge-angles-screen';

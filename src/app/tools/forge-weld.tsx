@@ -1,0 +1,1 @@
+export { ForgeWeldScreen as default } from '../../features/tools/forge-weld/forge-weld-screen';

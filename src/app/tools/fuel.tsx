@@ -1,0 +1,1 @@
+export { FuelScreen as default } from '../../features/tools/fuel/fuel-screen';

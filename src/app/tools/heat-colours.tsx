@@ -1,0 +1,1 @@
+export { HeatColoursScreen as default } from '../../features/tools/colours/heat-colours-screen';

@@ -1,0 +1,1 @@
+export { QuenchScreen as default } from '../../features/tools/quench/quench-screen';

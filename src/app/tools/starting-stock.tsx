@@ -1,0 +1,1 @@
+export { StartingStockScreen as default } from '../../features/tools/starting-stock/starting-stock-screen';

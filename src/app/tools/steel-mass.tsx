@@ -1,0 +1,1 @@
+export { SteelMassScreen as default } from '../../features/tools/steel-mass/steel-mass-screen';

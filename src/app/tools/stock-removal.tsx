@@ -1,0 +1,1 @@
+export { StockRemovalScreen as default } from '../../features/tools/stock-removal/stock-removal-screen';

@@ -1,0 +1,1 @@
+export { TemperColoursScreen as default } from '../../features/tools/colours/temper-colours-screen';

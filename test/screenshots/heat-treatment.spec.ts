@@ -15,6 +15,7 @@ test('heat treatment form', async ({ page }) => {
   await saveScreenshot(page, 'heat-treat-form-piece-picker');
   await pressButton(page, /Drop-point hunter/);
   await pressButton(page, 'Load schedule');
+  await pressButton(page, /Library schedule/);
   await saveScreenshot(page, 'heat-treat-form');
   await fillFields(page, { 'Austenitize temperature': '870' });
   await scrollDown(page, 250);

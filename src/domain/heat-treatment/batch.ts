@@ -1,33 +1,43 @@
 import { z } from 'zod';
 import { EMPTY_STEEL_CHOICE, type SteelChoice, steelChoiceSchema } from '../steels/steel-choice';
 import {
+  type HeatTreatment,
   type HeatTreatmentDefaults,
   heatTreatmentFormSchema,
   type HeatTreatmentInput,
 } from './heat-treatment';
 import { hasSteel, isSameSteel } from './steel-match';
-
-const { projectId, steel, thicknessMm, date, steps, readings, note } =
-  heatTreatmentFormSchema.shape;
+import { addSkippedSections } from './step-drafts';
 
 /** One project's share of a batch. An empty `steel` means the batch's. */
-const batchItemSchema = z.object({ projectId, steel, thicknessMm, readings, note });
+const batchItemSchema = heatTreatmentFormSchema.omit({ date: true, steps: true });
 export type BatchItemDraft = z.input<typeof batchItemSchema>;
 
 /** One schedule applied to one project or several. */
 export const batchFormSchema = z.object({
   items: z.array(batchItemSchema).min(1),
-  steel,
-  /** The steel that the loaded schedule was written for. */
+  steel: steelChoiceSchema,
   scheduleSteel: steelChoiceSchema.optional(),
-  date,
-  steps,
+  date: heatTreatmentFormSchema.shape.date,
+  steps: heatTreatmentFormSchema.shape.steps,
 });
 export type BatchDraft = z.input<typeof batchFormSchema>;
 export type Batch = z.output<typeof batchFormSchema>;
 
 export function createBatchItem({ projectId, thicknessMm }: HeatTreatmentDefaults): BatchItemDraft {
   return { projectId, thicknessMm, steel: EMPTY_STEEL_CHOICE, readings: [], note: '' };
+}
+
+/** Returns a draft with an item for each record, and the steel, date and steps of `first`. */
+export function createDraftFromRecords(first: HeatTreatment, others: HeatTreatment[]): BatchDraft {
+  const items = [first, ...others].map(({ projectId, steel, thicknessMm, readings, note }) => ({
+    projectId,
+    steel: isSameSteel(steel, first.steel) ? EMPTY_STEEL_CHOICE : steel,
+    thicknessMm,
+    readings,
+    note,
+  }));
+  return { items, steel: first.steel, date: first.date, steps: addSkippedSections(first.steps) };
 }
 
 export function getItemSteel(itemSteel: SteelChoice, batchSteel: SteelChoice): SteelChoice {

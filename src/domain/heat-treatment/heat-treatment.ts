@@ -25,7 +25,6 @@ export const heatTreatmentFormSchema = z.object({
   readings: z.array(readingDraftSchema),
   note: z.string().trim(),
 });
-export type HeatTreatmentDraft = z.input<typeof heatTreatmentFormSchema>;
 export type HeatTreatmentInput = z.output<typeof heatTreatmentFormSchema>;
 export type HeatTreatment = HeatTreatmentInput & { id: string };
 export type HeatTreatmentDefaults = Pick<HeatTreatmentInput, 'projectId' | 'steel' | 'thicknessMm'>;

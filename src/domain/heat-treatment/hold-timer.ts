@@ -9,7 +9,7 @@ const OVERRUN_TOLERANCE_RATIO = 0.05;
 export type HoldTimer = { startedAt: number; endsAt: number };
 
 /** In `overrun`, the end is so long past that only the user knows when the steel came out. */
-export type HoldPhase = 'holding' | 'last_minute' | 'ended' | 'overrun';
+export type StepPhase = 'untimed' | 'ready' | 'holding' | 'last_minute' | 'ended' | 'overrun';
 
 export function isTimedStep({ step }: RunStep): boolean {
   return step.type !== 'quench' && (step.holdMinutes ?? 0) > 0;
@@ -27,7 +27,10 @@ export function getHoldTimer(runStep: RunStep): HoldTimer | null {
   return { startedAt, endsAt: startedAt + getPlannedDurationMs(runStep) };
 }
 
-export function getHoldPhase({ startedAt, endsAt }: HoldTimer, currentTime: number): HoldPhase {
+export function getStepPhase(runStep: RunStep, currentTime: number): StepPhase {
+  const timer = getHoldTimer(runStep);
+  if (timer === null) return isTimedStep(runStep) ? 'ready' : 'untimed';
+  const { startedAt, endsAt } = timer;
   if (currentTime < endsAt - WARNING_LEAD_MS) return 'holding';
   if (currentTime < endsAt) return 'last_minute';
   const toleranceMs = Math.max(

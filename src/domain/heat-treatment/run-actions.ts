@@ -1,6 +1,15 @@
+import { z } from 'zod';
+import { createNumberSchema } from '../units/number-rule';
 import { getElapsedMinutes, isTimedStep, MS_PER_MINUTE } from './hold-timer';
 import type { RunStep } from './run-step';
-import type { HeatTreatmentStep } from './step';
+import { type HeatTreatmentStep, heatTreatmentStepSchema, HOLD_RULE } from './step';
+import { removeHiddenInput } from './step-drafts';
+
+/** It holds its one step in `steps`, where the step fields of every form read it. */
+export const stepCorrectionSchema = z.object({
+  steps: z.tuple([z.preprocess(removeHiddenInput, heatTreatmentStepSchema)]),
+  elapsedMinutes: createNumberSchema(HOLD_RULE).nullable(),
+});
 
 type StepAction =
   | { type: 'start_timer' | 'reset_timer' | 'skip' | 'reopen' }

@@ -3,7 +3,7 @@ import { formatCount } from '../text';
 import type { HeatTreatmentInput } from './heat-treatment';
 import { getElapsedMinutes } from './hold-timer';
 import type { RunStep } from './run-step';
-import { type HeatTreatmentStep, type HoldStep, STEP_TYPE_LABELS } from './step';
+import { type HeatTreatmentStep, type HoldStep, splitCycles, STEP_TYPE_LABELS } from './step';
 
 export type RunItem = Pick<HeatTreatmentInput, 'projectId' | 'steel' | 'thicknessMm' | 'note'> & {
   projectName: string;
@@ -13,19 +13,13 @@ export type Run = { id: string; steps: RunStep[]; items: RunItem[] };
 
 /** Gives each cycle a step of its own, since each has its own timer. */
 export function createRunSteps(steps: HeatTreatmentStep[]): RunStep[] {
-  return steps
-    .flatMap((step): HeatTreatmentStep[] =>
-      step.type === 'quench'
-        ? [step]
-        : Array.from({ length: step.cycleCount }, () => ({ ...step, cycleCount: 1 })),
-    )
-    .map((step) => ({
-      step,
-      startedAt: null,
-      endedAt: null,
-      isSkipped: false,
-      actualHoldMinutes: null,
-    }));
+  return splitCycles(steps).map((step) => ({
+    step,
+    startedAt: null,
+    endedAt: null,
+    isSkipped: false,
+    actualHoldMinutes: null,
+  }));
 }
 
 export function isRunComplete(steps: RunStep[]): boolean {
@@ -69,15 +63,22 @@ export function listPerformedSteps(steps: RunStep[], currentTime: number): HeatT
   return performedSteps;
 }
 
+/** Returns a completed step as it happened, and any other step as planned. */
+export function getEffectiveStep({
+  step,
+  endedAt,
+  isSkipped,
+  actualHoldMinutes,
+}: RunStep): HeatTreatmentStep {
+  if (step.type === 'quench' || endedAt === null || isSkipped) return step;
+  return { ...step, holdMinutes: actualHoldMinutes };
+}
+
 function getPerformedStep(runStep: RunStep, currentTime: number): HeatTreatmentStep | null {
-  const { step, startedAt, endedAt, isSkipped, actualHoldMinutes } = runStep;
-  if (isSkipped || (startedAt === null && endedAt === null)) return null;
-  if (step.type === 'quench') return step;
-  const isRunning = startedAt !== null && endedAt === null;
-  return {
-    ...step,
-    holdMinutes: isRunning ? getElapsedMinutes(startedAt, currentTime) : actualHoldMinutes,
-  };
+  const { step, startedAt, endedAt, isSkipped } = runStep;
+  if (endedAt !== null) return isSkipped ? null : getEffectiveStep(runStep);
+  if (startedAt === null || step.type === 'quench') return null;
+  return { ...step, holdMinutes: getElapsedMinutes(startedAt, currentTime) };
 }
 
 function isRepeatedBy(previous: HeatTreatmentStep, step: HeatTreatmentStep): previous is HoldStep {

@@ -10,3 +10,8 @@ export function isSameSteel(first: SteelChoice, second: SteelChoice): boolean {
   if (first.id !== null || second.id !== null) return first.id === second.id;
   return splitSearchTerms(first.text).join('') === splitSearchTerms(second.text).join('');
 }
+
+/** True when both choices name a steel, and not the same one. */
+export function isOtherSteel(first: SteelChoice, second: SteelChoice): boolean {
+  return hasSteel(first) && hasSteel(second) && !isSameSteel(first, second);
+}

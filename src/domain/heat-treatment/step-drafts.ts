@@ -13,7 +13,12 @@ import {
 
 /** A step in a form: a quench may lack its medium, and zero cycles mean that the step was skipped. */
 export type StepDraft = HoldStep | (Omit<QuenchStep, 'medium'> & { medium: QuenchMedium | null });
-export type ScheduleDraft = { steel: SteelChoice; steps: StepDraft[] };
+export type ScheduleDraft = {
+  steel: SteelChoice;
+  /** The steel that the loaded schedule was written for. */
+  scheduleSteel?: SteelChoice;
+  steps: StepDraft[];
+};
 
 /** Turns a form's steps into a record's steps. */
 export const stepDraftsSchema = z

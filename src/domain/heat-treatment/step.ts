@@ -73,3 +73,12 @@ export type HeatTreatmentStep = HoldStep | QuenchStep;
 export function createHoldStep(type: HoldStepType, fields: Partial<HoldStep> = {}): HoldStep {
   return { type, temperatureC: null, judgedBy: null, holdMinutes: null, cycleCount: 1, ...fields };
 }
+
+/** Returns one step for each cycle. */
+export function splitCycles(steps: HeatTreatmentStep[]): HeatTreatmentStep[] {
+  return steps.flatMap((step): HeatTreatmentStep[] =>
+    step.type === 'quench'
+      ? [step]
+      : Array.from({ length: step.cycleCount }, () => ({ ...step, cycleCount: 1 })),
+  );
+}

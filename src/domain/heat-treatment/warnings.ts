@@ -62,7 +62,7 @@ const UNTEMPERED_WARNING: Warning = {
 };
 
 /** Returns -1 when a temper, normalize or anneal step relieves the last quench. */
-function findUntemperedQuenchIndex(steel: Steel | null, steps: StepDraft[]): number {
+export function findUntemperedQuenchIndex(steel: Steel | null, steps: StepDraft[]): number {
   if (steel?.hardening === null) return -1;
   const index = steps.findLastIndex(
     (step) => isPerformed(step) && ['quench', 'temper', 'normalize', 'anneal'].includes(step.type),

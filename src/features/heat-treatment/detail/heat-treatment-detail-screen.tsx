@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Anvil from 'lucide-react-native/icons/anvil';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../../components/card';
@@ -17,8 +18,9 @@ import { getSteelName } from '../../../domain/steels/steel-choice';
 import { joinDetails } from '../../../domain/text';
 import { deleteHeatTreatment } from '../../../services/database/heat-treatments';
 import { useHeatTreatment } from '../heat-treatment-queries';
+import { StepsCard } from '../steps-card';
 import { CoolingCurveCard } from './cooling-curve-card';
-import { StepsCard } from './steps-card';
+import { NextStepLinks, SteelLink } from './related-links';
 import { VerdictBanner } from './verdict-banner';
 
 export function HeatTreatmentDetailScreen(): ReactNode {
@@ -32,14 +34,20 @@ export function HeatTreatmentDetailScreen(): ReactNode {
           actions={<HeatTreatmentMenu heatTreatment={heatTreatment} />}
         >
           <VerdictBanner heatTreatment={heatTreatment} />
+          <NextStepLinks heatTreatment={heatTreatment} />
           <CoolingCurveCard heatTreatment={heatTreatment} />
-          <StepsCard heatTreatment={heatTreatment} />
+          <StepsCard
+            steel={heatTreatment.steel}
+            steps={heatTreatment.steps}
+            readings={heatTreatment.readings}
+          />
           <NoteCard title="Note" text={heatTreatment.note} />
           <ListCard>
             <ValueRow label="Date" value={formatFullDate(heatTreatment.date)} />
             <ValueRow label="Steel" value={getSteelName(heatTreatment.steel) || 'Not recorded'} />
             <ValueRow label="Thickness" value={formatLength(heatTreatment.thicknessMm)} />
           </ListCard>
+          <SteelLink steel={heatTreatment.steel} />
         </Screen>
       )}
     </RecordLoader>
@@ -52,6 +60,11 @@ function HeatTreatmentMenu({ heatTreatment }: { heatTreatment: HeatTreatment }):
       label: 'Edit heat treatment',
       icon: Pencil,
       onSelect: () => router.navigate(`/heat-treatments/${heatTreatment.id}/edit`),
+    },
+    {
+      label: 'Save as recipe',
+      icon: NotebookPen,
+      onSelect: () => router.navigate(`/recipes/new?heatTreatmentId=${heatTreatment.id}`),
     },
     {
       label: 'Open the piece',

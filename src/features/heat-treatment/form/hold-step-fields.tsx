@@ -34,7 +34,9 @@ type HoldStepFieldsProps = {
   type: HoldStepType;
   title: string;
   steps: StepDraft[];
-  hasWarning: boolean;
+  hasWarning?: boolean;
+  /** Hides the cycle count. */
+  isSingleCycle?: boolean;
 };
 
 export function HoldStepFields({
@@ -43,6 +45,7 @@ export function HoldStepFields({
   title,
   steps,
   hasWarning,
+  isSingleCycle,
 }: HoldStepFieldsProps): ReactNode {
   const { control, setValue } = useFormContext<ScheduleDraft>();
   const step = steps[index];
@@ -58,7 +61,7 @@ export function HoldStepFields({
 
   return (
     <>
-      {type in MAX_CYCLE_COUNTS && (
+      {type in MAX_CYCLE_COUNTS && !isSingleCycle && (
         <Row justify="space-between">
           <Text color="textSecondary">{cycleCount === 0 ? 'Not done' : 'Cycles'}</Text>
           <Stepper

@@ -1,65 +1,89 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { type ReactNode, useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Notice } from '../../../components/banner';
 import { ListCard } from '../../../components/card';
 import { useDialogs } from '../../../components/dialogs/dialog-context';
 import { ActionRow } from '../../../components/list-row';
-import { useSettings } from '../../../context/settings-context';
+import { QueryView } from '../../../components/query-view';
+import { Sheet } from '../../../components/sheet';
+import { useServiceQuery } from '../../../context/service-queries';
+import { useFormatter } from '../../../context/use-formatter';
 import {
-  getLibrarySchedule,
-  listEstimatedScheduleFigures,
-} from '../../../domain/heat-treatment/library-schedule';
+  listScheduleOptions,
+  type ScheduleOption,
+} from '../../../domain/heat-treatment/schedule-options';
+import { hasSteel, isOtherSteel } from '../../../domain/heat-treatment/steel-match';
 import {
   addSkippedSections,
   hasStepInput,
   type ScheduleDraft,
   type StepDraft,
 } from '../../../domain/heat-treatment/step-drafts';
-import type { Steel } from '../../../domain/steels/steel';
-import { findSteel } from '../../../domain/steels/steel-library';
+import { getSteelName } from '../../../domain/steels/steel-choice';
+import { getOwnSchedules } from '../../../services/database/own-schedules';
+import { ScheduleOptionList } from './schedule-option-list';
+
+const REPLACE_CONFIRMATION = {
+  title: 'Replace your steps?',
+  message: 'The schedule that you load replaces the steps in this form.',
+  confirmLabel: 'Replace',
+};
 
 export function ScheduleLoader({ onLoad }: { onLoad: (steps: StepDraft[]) => void }): ReactNode {
-  const { getValues } = useFormContext<ScheduleDraft>();
-  const { unitSystem } = useSettings();
-  const { confirmAction, showMessage } = useDialogs();
-  const [loadedSteel, setLoadedSteel] = useState<Steel | null>(null);
+  const { options } = useFormatter();
+  const { confirmAction } = useDialogs();
+  const { control, getValues, setValue } = useFormContext<ScheduleDraft>();
+  const [steel, scheduleSteel] = useWatch({ control, name: ['steel', 'scheduleSteel'] });
+  const optionsQuery = useServiceQuery(['scheduleOptions', steel, options], async (services) =>
+    listScheduleOptions(steel, await getOwnSchedules(services, steel), options),
+  );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [confirmation, setConfirmation] = useState<string | null>(null);
 
-  async function loadSchedule(): Promise<void> {
-    const steel = findSteel(getValues('steel').id);
-    if (!steel)
-      return showMessage(
-        'No schedule to load',
-        'Choose a steel from the library first, or enter your own steps.',
-      );
-    if (!steel.hardening)
-      return showMessage('No schedule to load', `${steel.grade} has too little carbon to harden.`);
+  async function offerSchedules(): Promise<void> {
+    Keyboard.dismiss();
+    const { data } = await optionsQuery.refetch();
+    const offered = data ? [...data.matching, ...data.otherSteels] : [];
+    const isReplacing = data === undefined || offered.length > 0;
+    if (
+      isReplacing &&
+      hasStepInput(getValues('steps')) &&
+      !(await confirmAction(REPLACE_CONFIRMATION))
+    )
+      return;
+    if (offered.length === 1 && offered[0]?.source === 'library') loadSchedule(offered[0]);
+    else setIsSheetOpen(true);
+  }
 
-    const shouldLoad =
-      !hasStepInput(getValues('steps')) ||
-      (await confirmAction({
-        title: 'Replace your steps?',
-        message: `The schedule for ${steel.grade} replaces the steps in this form.`,
-        confirmLabel: 'Replace',
-      }));
-    if (!shouldLoad) return;
-    onLoad(addSkippedSections(getLibrarySchedule(steel, unitSystem)));
-    setLoadedSteel(steel);
+  function loadSchedule(option: ScheduleOption): void {
+    if (!hasSteel(steel)) setValue('steel', option.steel);
+    setValue('scheduleSteel', option.steel);
+    onLoad(addSkippedSections(option.steps));
+    setConfirmation(option.confirmation);
+    setIsSheetOpen(false);
   }
 
   return (
     <>
       <ListCard>
-        <ActionRow icon={BookOpen} label="Load schedule" onPress={loadSchedule} />
+        <ActionRow icon={BookOpen} label="Load schedule" onPress={offerSchedules} />
       </ListCard>
-      {loadedSteel && <Notice tone="textSecondary" message={describeLoadedSchedule(loadedSteel)} />}
+      {confirmation !== null && <Notice tone="textSecondary" message={confirmation} />}
+      {scheduleSteel && isOtherSteel(scheduleSteel, steel) && (
+        <Notice
+          tone="warning"
+          message={`These steps were written for ${getSteelName(scheduleSteel)}, not ${getSteelName(steel)}.`}
+        />
+      )}
+      <Sheet title="Load schedule" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        <QueryView query={optionsQuery}>
+          {(scheduleOptions) => (
+            <ScheduleOptionList {...scheduleOptions} steel={steel} onSelect={loadSchedule} />
+          )}
+        </QueryView>
+      </Sheet>
     </>
   );
-}
-
-function describeLoadedSchedule(steel: Steel): string {
-  const estimatedFigures = listEstimatedScheduleFigures(steel);
-  const estimateNote =
-    estimatedFigures.length > 0 ? ` Estimated, not sourced: ${estimatedFigures.join(', ')}.` : '';
-  return `Loaded the schedule for ${steel.grade}. Change whatever you did differently.${estimateNote}`;
 }

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/button';
 import { IconButton } from '../../../components/icon-button';
+import { Row } from '../../../components/layout';
 import { QueryView } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { VirtualList } from '../../../components/virtual-list';
@@ -33,6 +36,22 @@ export function HeatTreatmentListScreen(): ReactNode {
         )
       }
     >
+      <Row gap="sm">
+        <Button
+          icon={Timer}
+          label="Timed run"
+          variant="secondary"
+          isFlexible
+          onPress={() => router.navigate('/runs/new')}
+        />
+        <Button
+          icon={NotebookPen}
+          label="Recipes"
+          variant="secondary"
+          isFlexible
+          onPress={() => router.navigate('/recipes')}
+        />
+      </Row>
       <QueryView query={groupsQuery}>
         {(groups) =>
           hasRecords ? (

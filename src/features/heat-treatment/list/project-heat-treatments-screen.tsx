@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/button';
 import { QueryView, RecordLoader } from '../../../components/query-view';
@@ -11,15 +12,28 @@ import { NoHeatTreatments } from './no-heat-treatments';
 export function ProjectHeatTreatmentsScreen(): ReactNode {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const heatTreatmentsQuery = useProjectHeatTreatments(projectId);
-  const openForm = (): void =>
-    router.navigate({ pathname: '/heat-treatments/new', params: { projectId } });
+  const openForm = (pathname: string): void => router.navigate({ pathname, params: { projectId } });
 
   return (
     <RecordLoader query={useProject(projectId)} noun="piece">
       {(project) => (
         <Screen
           title="Heat treatments"
-          footer={<Button icon={Plus} label="Record a heat treatment" onPress={openForm} />}
+          footer={
+            <>
+              <Button
+                icon={Timer}
+                label="Timed run"
+                variant="secondary"
+                onPress={() => openForm('/runs/new')}
+              />
+              <Button
+                icon={Plus}
+                label="Record a heat treatment"
+                onPress={() => openForm('/heat-treatments/new')}
+              />
+            </>
+          }
         >
           <QueryView query={heatTreatmentsQuery}>
             {(heatTreatments) =>

@@ -1,0 +1,1 @@
+export { BatchResultsScreen as default } from '../../../features/heat-treatment/batch/batch-results-screen';

@@ -1,0 +1,1 @@
+export { SavedBatchScreen as default } from '../../../features/heat-treatment/batch/saved-batch-screen';

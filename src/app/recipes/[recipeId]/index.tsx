@@ -1,0 +1,1 @@
+export { RecipeDetailScreen as default } from '../../../features/heat-treatment/recipes/recipe-detail-screen';

@@ -1,0 +1,1 @@
+export { RecipeListScreen as default } from '../../features/heat-treatment/recipes/recipe-list-screen';

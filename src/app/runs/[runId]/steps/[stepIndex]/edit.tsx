@@ -1,0 +1,1 @@
+export { StepCorrectionScreen as default } from '../../../../../features/heat-treatment/run/step-correction-screen';

@@ -1,0 +1,1 @@
+export { NewRunScreen as default } from '../../features/heat-treatment/run/new-run-screen';

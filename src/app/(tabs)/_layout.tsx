@@ -6,6 +6,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
 import { LiveSessionBars } from '../../features/forging-sessions/live/live-session-bars';
+import { ActiveRunBars } from '../../features/heat-treatment/run/active-run-bars';
 import {
   getLowStockBadgeOptions,
   getTabOptions,
@@ -33,6 +34,7 @@ function renderTabBar(tabBarProps: BottomTabBarProps): ReactNode {
   return (
     <>
       <LiveSessionBars />
+      <ActiveRunBars />
       <BottomTabBar {...tabBarProps} />
     </>
   );

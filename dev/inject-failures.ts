@@ -19,14 +19,20 @@ export function injectFailures(
   failures: string[],
 ): Services {
   if (failures.length === 0) return services;
+  // The others wait for the first screen, since start-up tasks have no error state to show.
+  let activeFailures: string[] = failures.filter((name) => name === 'open');
   const failingDriver: SqlDriver = async (sql, parameters) =>
-    failures.some((name) => FAILING_STATEMENTS[name]?.test(sql))
+    activeFailures.some((name) => FAILING_STATEMENTS[name]?.test(sql))
       ? throwInjectedFailure()
       : driver(sql, parameters);
   return {
     ...services,
     database: createDatabase(async () => failingDriver),
+    archiver: failures.includes('zip') ? null : services.archiver,
     encodeJpeg: failures.includes('photo') ? throwInjectedFailure : services.encodeJpeg,
     getCurrentTime: failures.includes('render') ? throwInjectedFailure : services.getCurrentTime,
+    hideSplashScreen: () => {
+      activeFailures = failures;
+    },
   };
 }

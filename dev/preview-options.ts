@@ -1,7 +1,7 @@
 export type PreviewOptions = {
   /** Null is the user's own journal, `''` the sample workshop, and a number that many generated projects. */
   sample: string | null;
-  /** Operations that fail: `open`, `read`, `write`, `photo`, `render`. */
+  /** Operations that fail: `open`, `read`, `write`, `photo`, `zip`, `render`. */
   failures: string[];
   /** Permissions that are denied: `camera`, `notifications`. */
   deniedPermissions: string[];

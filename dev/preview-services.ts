@@ -5,12 +5,14 @@ import { readPreviewOptions } from './preview-options';
 import { seedGeneratedProjects } from './sample/generated-projects';
 import { seedSampleWorkshop } from './sample/sample-workshop';
 import { browserDatePicker } from './stand-ins/browser-date-picker';
+import { pickDocumentInBrowser } from './stand-ins/browser-file-chooser';
 import { createBrowserFileStorage } from './stand-ins/browser-file-storage';
 import { getBrowserLocale } from './stand-ins/browser-locale';
 import { createBrowserPhotoPicker, encodeJpegInBrowser } from './stand-ins/browser-photos';
 import { createBrowserPreferences } from './stand-ins/browser-preferences';
 import { createBrowserSharing, printInBrowser } from './stand-ins/browser-sharing';
 import { openBrowserSqlDriver } from './stand-ins/browser-sql-driver';
+import { createMemoryArchiver } from './stand-ins/memory-archiver';
 import { createRecordingNotifications } from './stand-ins/recording-notifications';
 
 export async function createPreviewServices(): Promise<Services> {
@@ -24,6 +26,8 @@ export async function createPreviewServices(): Promise<Services> {
     database: createDatabase(async () => driver),
     preferences: createBrowserPreferences(storageName),
     fileStorage,
+    archiver: createMemoryArchiver(fileStorage),
+    pickDocument: pickDocumentInBrowser,
     photoPicker: createBrowserPhotoPicker(!deniedPermissions.includes('camera')),
     encodeJpeg: encodeJpegInBrowser,
     datePicker: browserDatePicker,
@@ -34,6 +38,7 @@ export async function createPreviewServices(): Promise<Services> {
     shareFile: createBrowserSharing(fileStorage),
     openUrl: async (url) => alert(`On a phone, this opens ${url}`),
     acquireWakeLock: () => () => {},
+    appVersion: 'preview',
     locale: getBrowserLocale(),
     getCurrentTime: () => Date.now(),
     generateId: () => crypto.randomUUID(),

@@ -9,3 +9,8 @@ export function chooseFiles(
     input.click();
   });
 }
+
+export async function pickDocumentInBrowser(): Promise<string | null> {
+  const [file] = await chooseFiles({});
+  return file ? URL.createObjectURL(file) : null;
+}

@@ -25,6 +25,10 @@ export async function createBrowserFileStorage(storageName: string): Promise<Mem
   return createMemoryFileStorage({
     files,
     getUri,
+    getFreeBytes: async () => {
+      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
     readSource: async (sourceUri) => new Uint8Array(await (await fetch(sourceUri)).arrayBuffer()),
     onChange: (path, bytes) => (bytes ? set(path, bytes, store) : del(path, store)),
   });

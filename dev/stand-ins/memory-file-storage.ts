@@ -1,4 +1,5 @@
 import { strFromU8 } from 'fflate';
+import { md5 } from 'js-md5';
 import type { FileStorage, StoragePath } from '../../src/services/interfaces/file-storage';
 
 export type FileBytes = Uint8Array<ArrayBuffer>;
@@ -6,6 +7,7 @@ export type FileBytes = Uint8Array<ArrayBuffer>;
 type MemoryFileStorageOptions = {
   files: Map<StoragePath, FileBytes>;
   getUri: FileStorage['getUri'];
+  getFreeBytes: FileStorage['getFreeBytes'];
   readSource: (sourceUri: string) => Promise<FileBytes>;
   /** `bytes` is null for a deleted file. A rejection fails the operation before it changes `files`. */
   onChange: (path: StoragePath, bytes: FileBytes | null) => Promise<void>;
@@ -19,6 +21,7 @@ export type MemoryFileStorage = FileStorage & {
 export function createMemoryFileStorage({
   files,
   getUri,
+  getFreeBytes,
   readSource,
   onChange,
 }: MemoryFileStorageOptions): MemoryFileStorage {
@@ -44,11 +47,23 @@ export function createMemoryFileStorage({
 
   return {
     getUri,
+    getFreeBytes,
     readBytes,
     writeBytes,
     deleteFile,
     importFile: async (sourceUri, path) => writeBytes(path, await readSource(sourceUri)),
+    moveFile: async (sourcePath, destinationPath) => {
+      await writeBytes(destinationPath, readBytes(sourcePath));
+      await deleteFile(sourcePath);
+    },
     writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
+    readText: async (path) => strFromU8(readBytes(path)),
+    findDigest: async (path) => {
+      const bytes = files.get(path);
+      return bytes ? { sizeBytes: bytes.length, md5: md5(bytes) } : null;
+    },
+    getDirectorySize: async (directoryPath) =>
+      listPaths(directoryPath).reduce((total, path) => total + readBytes(path).length, 0),
     readBase64: async (path) => btoa(strFromU8(readBytes(path), true)),
     deleteDirectory: async (directoryPath) => {
       for (const path of listPaths(directoryPath)) await deleteFile(path);

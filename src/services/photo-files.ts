@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { getStoredPhotoSize } from '../domain/projects/photo';
+import { listUndoPhotoFileNames } from './database/backup-state';
 import { listPhotoFileNames } from './database/photos';
 import type { StoragePath } from './interfaces/file-storage';
 import { type Preference, readPreference, writePreference } from './preferences';
@@ -14,10 +15,14 @@ export function getPhotoPath(fileName: string): StoragePath {
   return `${PHOTO_DIRECTORY}/${fileName}`;
 }
 
+export function generatePhotoFileName({ generateId }: Services): string {
+  return `${generateId()}.jpg`;
+}
+
 /** Re-encodes the image at `sourceUri` into the photo directory and returns its file name. */
 export async function storePhotoFile(services: Services, sourceUri: string): Promise<string> {
   const { fileStorage } = services;
-  const fileName = `${services.generateId()}.jpg`;
+  const fileName = generatePhotoFileName(services);
   const path = getPhotoPath(fileName);
   await fileStorage.importFile(await services.encodeJpeg(sourceUri, getStoredPhotoSize), path);
 
@@ -40,17 +45,25 @@ export async function deletePhotoFiles(
   );
 }
 
-/** Deletes the files that an interrupted add or delete left. Runs weekly: it lists every photo. */
+/** Deletes the files that neither the journal nor "Undo import" needs. */
 export async function deleteUnreferencedPhotoFiles(services: Services): Promise<void> {
-  const currentTime = services.getCurrentTime();
-  const lastCleanupTime = (await readPreference(services.preferences, LAST_CLEANUP_TIME)) ?? 0;
-  if (Math.abs(currentTime - lastCleanupTime) < CLEANUP_INTERVAL_MS) return;
-
   const storedNames = await services.fileStorage.listFileNames(PHOTO_DIRECTORY);
-  const referencedNames = new Set(await listPhotoFileNames(services));
+  const referencedNames = new Set([
+    ...(await listPhotoFileNames(services)),
+    ...(await listUndoPhotoFileNames(services)),
+  ]);
   await deletePhotoFiles(
     services,
     storedNames.filter((fileName) => !referencedNames.has(fileName)),
   );
+}
+
+/** Deletes the files that an interrupted write left. Runs weekly: it lists every photo. */
+export async function runWeeklyPhotoCleanup(services: Services): Promise<void> {
+  const currentTime = services.getCurrentTime();
+  const lastCleanupTime = (await readPreference(services.preferences, LAST_CLEANUP_TIME)) ?? 0;
+  if (Math.abs(currentTime - lastCleanupTime) < CLEANUP_INTERVAL_MS) return;
+
+  await deleteUnreferencedPhotoFiles(services);
   await writePreference(services.preferences, LAST_CLEANUP_TIME, currentTime);
 }

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 export type PreferenceStore = {
+  getAllKeys: () => Promise<readonly string[]>;
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;

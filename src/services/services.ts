@@ -1,5 +1,6 @@
 import type { DeviceLocale } from '../domain/settings';
 import type { Database } from './database/database';
+import type { Archiver } from './interfaces/archiver';
 import type { DatePicker } from './interfaces/date-picker';
 import type { FileStorage, StoragePath } from './interfaces/file-storage';
 import type { Notifications } from './interfaces/notifications';
@@ -14,6 +15,10 @@ export type Services = {
   database: Database;
   preferences: PreferenceStore;
   fileStorage: FileStorage;
+  /** Null in Expo Go, which lacks the native zip library. */
+  archiver: Archiver | null;
+  /** Returns the URI of a temporary copy of the chosen file, or null on cancel. */
+  pickDocument: () => Promise<string | null>;
   photoPicker: PhotoPicker;
   encodeJpeg: JpegEncoder;
   datePicker: DatePicker;
@@ -25,6 +30,7 @@ export type Services = {
   openUrl: (url: string) => Promise<unknown>;
   /** Keeps the display on until the returned function is called. */
   acquireWakeLock: () => () => void;
+  appVersion: string;
   locale: DeviceLocale;
   /** Returns milliseconds since the epoch. */
   getCurrentTime: () => number;

@@ -3,7 +3,7 @@ import { getDefaultSettings, type Settings, settingsSchema } from '../domain/set
 import { type Preference, readPreference, writePreference } from './preferences';
 import type { Services } from './services';
 
-const SETTINGS_PREFERENCE: Preference<Partial<Settings>> = {
+export const SETTINGS_PREFERENCE: Preference<Partial<Settings>> = {
   key: 'settings',
   schema: settingsSchema.partial(),
 };
@@ -21,4 +21,9 @@ export function updateSettings(services: Services, changes: Partial<Settings>): 
     const settings = { ...(await getSettings(services)), ...changes };
     await writePreference(services.preferences, SETTINGS_PREFERENCE, settings);
   });
+}
+
+/** Stores the locale's default for each unset setting, so that a change of region does not relabel prices. */
+export function storeDefaultSettings(services: Services): Promise<void> {
+  return updateSettings(services, {});
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import initSqlJs from 'sql.js';
+import { createMemoryArchiver } from '../../dev/stand-ins/memory-archiver';
 import { createMemoryFileStorage } from '../../dev/stand-ins/memory-file-storage';
 import { createRecordingNotifications } from '../../dev/stand-ins/recording-notifications';
 import { createSqlJsDriver } from '../../dev/stand-ins/sql-js-driver';
@@ -42,6 +43,7 @@ export async function createUnopenedDevice({
     /** Files outside app storage, by URI. Any other URI reads as a JPEG. */
     externalFiles: new Map(),
     preferences: new Map(),
+    freeBytes: 64e9,
     containerUri: 'file:///container-a',
     currentTime: new Date('2027-01-15T10:00:00').getTime(),
     /** Replace it with a function that rejects, to fail file writes. */
@@ -51,6 +53,7 @@ export async function createUnopenedDevice({
   const fileStorage = createMemoryFileStorage({
     files: device.files,
     getUri: (path) => `${device.containerUri}/${path}`,
+    getFreeBytes: async () => device.freeBytes,
     readSource: async (uri) => device.externalFiles.get(uri) ?? createJpegBytes(uri),
     onChange: (path, bytes) => device.onFileChange(path, bytes),
   });
@@ -58,11 +61,14 @@ export async function createUnopenedDevice({
   const services = {
     database: createDatabase(async () => (sql, parameters) => device.executeSql(sql, parameters)),
     preferences: {
+      getAllKeys: async () => [...device.preferences.keys()],
       getItem: async (key) => device.preferences.get(key) ?? null,
       setItem: async (key, value) => void device.preferences.set(key, value),
       removeItem: async (key) => void device.preferences.delete(key),
     },
     fileStorage,
+    archiver: createMemoryArchiver(fileStorage),
+    pickDocument: jest.fn(async () => null),
     photoPicker: {
       requestCameraPermission: jest.fn(async () => true),
       takePhoto: jest.fn(async () => ['file:///camera.heic']),
@@ -76,6 +82,7 @@ export async function createUnopenedDevice({
     shareFile: jest.fn(async () => {}),
     openUrl: jest.fn(async () => {}),
     acquireWakeLock: jest.fn(() => jest.fn()),
+    appVersion: '1.2.3',
     locale,
     getCurrentTime: () => device.currentTime,
     generateId: randomUUID,

@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings, openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import * as SplashScreen from 'expo-splash-screen';
 import { createDatabase } from '../database/database';
 import type { Services } from '../services';
+import { archiver } from './archiver';
 import { datePicker } from './date-picker';
+import { pickDocument } from './document-picker';
 import { fileStorage } from './file-storage';
 import { playHaptic } from './haptics';
 import { encodeJpeg } from './jpeg-encoder';
@@ -23,6 +26,8 @@ export function createDeviceServices(): Services {
     database: createDatabase(openSqliteDriver),
     preferences: AsyncStorage,
     fileStorage,
+    archiver,
+    pickDocument,
     photoPicker,
     encodeJpeg,
     datePicker,
@@ -31,6 +36,7 @@ export function createDeviceServices(): Services {
     shareFile: (path, mimeType) => shareAsync(fileStorage.getUri(path), { mimeType }),
     openUrl: openURL,
     acquireWakeLock,
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
     locale: getDeviceLocale(),
     getCurrentTime: Date.now,
     generateId: randomUUID,

@@ -12,14 +12,18 @@ function prepareDestination(path: StoragePath): File {
   return file;
 }
 
+async function importFile(sourceUri: string, path: StoragePath): Promise<void> {
+  await new File(sourceUri).move(prepareDestination(path));
+}
+
 export const fileStorage: FileStorage = {
   getUri,
-  async importFile(sourceUri, path) {
-    await new File(sourceUri).move(prepareDestination(path));
-  },
+  importFile,
+  moveFile: (sourcePath, destinationPath) => importFile(getUri(sourcePath), destinationPath),
   async writeText(path, text) {
     prepareDestination(path).write(text);
   },
+  readText: (path) => new File(getUri(path)).text(),
   readBase64: (path) => new File(getUri(path)).base64(),
   async readLastBytes(path, byteCount) {
     const file = new File(getUri(path));
@@ -31,6 +35,18 @@ export const fileStorage: FileStorage = {
       handle.close();
     }
   },
+  async findDigest(path) {
+    const file = new File(getUri(path));
+    if (!file.exists) return null;
+    const { size, md5 } = file;
+    if (md5 === null) throw new Error(`File is unreadable: path=${path}`);
+    return { sizeBytes: size, md5 };
+  },
+  async getDirectorySize(directoryPath) {
+    const directory = new Directory(getUri(directoryPath));
+    return directory.exists ? (directory.size ?? 0) : 0;
+  },
+  getFreeBytes: async () => Paths.availableDiskSpace,
   async listFileNames(directoryPath) {
     const directory = new Directory(getUri(directoryPath));
     return directory.exists ? directory.list().map(({ name }) => name) : [];

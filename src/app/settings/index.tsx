@@ -1,1 +1,7 @@
-export { SettingsScreen as default } from '../../features/settings/settings-screen';
+import type { ReactNode } from 'react';
+import { BackupLinkCard } from '../../features/backup/backup-link-card';
+import { SettingsScreen } from '../../features/settings/settings-screen';
+
+export default function SettingsRoute(): ReactNode {
+  return <SettingsScreen backupCard={<BackupLinkCard />} />;
+}

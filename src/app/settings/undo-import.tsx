@@ -1,0 +1,1 @@
+export { UndoImportScreen as default } from '../../features/backup/undo-import-screen';

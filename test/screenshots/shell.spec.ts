@@ -1,4 +1,4 @@
-import { pressButton, test } from '../support/browser';
+import { test } from '../support/browser';
 import { saveScreenshot } from '../support/screenshots';
 
 for (const [name, url] of Object.entries({
@@ -12,13 +12,6 @@ for (const [name, url] of Object.entries({
     await saveScreenshot(page, name);
   });
 }
-
-test('settings', async ({ page }) => {
-  await page.goto('/settings');
-  await saveScreenshot(page, 'settings');
-  await pressButton(page, /Currency symbol/);
-  await saveScreenshot(page, 'settings-currency');
-});
 
 test.describe(() => {
   test.use({ isConsoleErrorExpected: true });

@@ -1,3 +1,19 @@
+CREATE TABLE `backup_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`lastExportedAt` integer,
+	`unexportedChangeCount` integer DEFAULT 0 NOT NULL,
+	`reminderResetAt` integer,
+	`pendingPreferences` text
+);
+--> statement-breakpoint
+CREATE TABLE `import_undo` (
+	`importedAt` integer NOT NULL,
+	`lastExportedAt` integer,
+	`recordCounts` text NOT NULL,
+	`photoFileNames` text NOT NULL,
+	`documentJson` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `estimate_lines` (
 	`projectId` text NOT NULL,
 	`sortIndex` integer NOT NULL,

@@ -60,7 +60,7 @@ test('the answer is repeated above an open keyboard', async () => {
 test('steel mass takes the density of a chosen steel', async () => {
   await openTool('steel-mass');
 
-  await selectSteel('Density of: Choose', 'M2');
+  await selectSteel('Steel: Choose', 'M2');
 
   expect(screen.getByLabelText('Weight: 651.2 g')).toBeOnTheScreen();
 });

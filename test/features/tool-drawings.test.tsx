@@ -1,5 +1,5 @@
 import { render } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ServicesProvider } from '../../src/context/services-context';
 import { SettingsContext } from '../../src/context/settings-context';
 import { getDefaultSettings } from '../../src/domain/settings';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { BAR_SHAPES } from '../../src/domain/bar-stock';
 import { FUELS } from '../../src/domain/fuel-rate';
 import { STEELS } from '../../src/domain/steels/steel-library';

@@ -73,8 +73,7 @@ export function calculateBevel(input: BevelInput): Calculation<BevelInput, Bevel
     return {
       result: null,
       errors: {
-        wheelDiameterMm:
-          'This wheel would grind through the blade. Use a larger one, or a narrower bevel.',
+        wheelDiameterMm: 'Too small: it would grind right through.',
       },
     };
   }

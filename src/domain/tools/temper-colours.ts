@@ -17,7 +17,7 @@ export const TEMPER_BANDS: ColourScale<TemperBand> = [
     temperatureC: 220,
     name: 'Straw',
     colour: '#DFBB66',
-    uses: 'Hard-use knives, wood chisels, hammer faces',
+    uses: 'Camp knives, chisels, hammers',
   },
   { temperatureC: 240, name: 'Dark straw', colour: '#C4913F', uses: 'Choppers, drills, punches' },
   { temperatureC: 250, name: 'Brown', colour: '#A4652F', uses: 'Axes, drawknives, shears' },
@@ -28,7 +28,7 @@ export const TEMPER_BANDS: ColourScale<TemperBand> = [
     temperatureC: 320,
     name: 'Grey blue',
     colour: '#869FB6',
-    uses: 'Heavy springs; too soft for an edge',
+    uses: 'Heavy springs, never an edge',
   },
 ];
 

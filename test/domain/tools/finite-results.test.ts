@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { calculateBarSpacing } from '../../../src/domain/tools/bar-spacing';
 import { calculateBevel } from '../../../src/domain/tools/bevel';
 import { calculateDamascus } from '../../../src/domain/tools/damascus';

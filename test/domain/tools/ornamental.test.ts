@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { calculateBarSpacing } from '../../../src/domain/tools/bar-spacing';
 import { getBounds } from '../../../src/domain/tools/polyline';
 import { calculateRing } from '../../../src/domain/tools/ring';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findSteel } from '../../../src/domain/steels/steel-library';
 import { compareQuenchMedia, getOutcomeTone } from '../../../src/domain/tools/quench-comparison';
 import { INPUT_ARBITRARIES, PROPERTY_SEED } from '../../support/calculator-inputs';

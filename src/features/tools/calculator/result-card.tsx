@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
 import { Stat } from '../../../components/stat';
@@ -9,6 +10,8 @@ export type Figure = { label: string; value?: string; unit?: string };
 
 export const NO_VALUE = '–';
 export const DRAWING_HEIGHT = 140;
+/** A longer answer would not fit a narrow phone beside its unit. */
+const MAX_FULL_SIZE_CHARACTER_COUNT = 8;
 
 type ResultCardProps = {
   answer: Figure;
@@ -43,6 +46,7 @@ export function ResultCard({
 }
 
 export function Answer({ label, value, unit = '' }: Figure): ReactNode {
+  const isLong = value !== undefined && value.length > MAX_FULL_SIZE_CHARACTER_COUNT;
   return (
     <Column
       gap="none"
@@ -50,7 +54,7 @@ export function Answer({ label, value, unit = '' }: Figure): ReactNode {
       accessible
       aria-label={`${label}: ${value ?? 'no result'} ${unit}`.trim()}
     >
-      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="display" style={isLong && styles.longAnswer}>
         {value ?? NO_VALUE}
         {unit ? <Text variant="heading" color="textSecondary">{` ${unit}`}</Text> : null}
       </Text>
@@ -78,3 +82,5 @@ export function DrawingSlot({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ longAnswer: { fontSize: 48 } });

@@ -1,7 +1,7 @@
 import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import { Defs, LinearGradient, Path, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
+import { Defs, LinearGradient, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { Column } from '../../../components/layout';
 import { Text } from '../../../components/text';
 import { RADII, SPACING } from '../../../components/theme';
@@ -18,8 +18,6 @@ const DARK_ROOM = {
   text: '#F4EFE8',
   textSecondary: '#B0A79C',
 };
-const SCALE_FLAKES =
-  'M44 22l3-7 4 5-1 12-4 2zM57 66l2-8 4 3 1 10-5 4zM68 28l2-6 3 5-2 9zM35 62l2-6 3 6-2 10zM81 62l1.5-6 2.5 4-1 8z';
 
 type GlowingBarProps = { liveTemperatureC: SharedValue<number> };
 
@@ -68,7 +66,6 @@ function BarSurface(): ReactNode {
           <Stop offset={0.5} stopColor="#5A0A03" stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Path d={SCALE_FLAKES} fill={DARK_ROOM.coldSteel} fillOpacity={0.14} />
       <Rect width={100} height={100} fill={`url(#${gradientId})`} />
     </Overlay>
   );

@@ -97,6 +97,9 @@ function ColourTrack({ scale, rangeC }: { scale: ColourScale; rangeC: Range }): 
         <ColourStrip scale={scale} rangeC={rangeC} height={THUMB_SIZE} />
       </Column>
       <View style={[styles.cap, { backgroundColor: interpolateColour(scale, rangeC.max) }]} />
+      <View
+        style={[StyleSheet.absoluteFill, styles.outline, { borderColor: useColors().border }]}
+      />
     </Row>
   );
 }
@@ -104,5 +107,6 @@ function ColourTrack({ scale, rangeC }: { scale: ColourScale; rangeC: Range }): 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   cap: { width: THUMB_SIZE / 2 },
+  outline: { borderWidth: 1, borderRadius: RADII.pill },
   thumb: { width: 40, height: 40, borderWidth: 4, borderRadius: RADII.pill },
 });

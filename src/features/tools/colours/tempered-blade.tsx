@@ -5,7 +5,7 @@ import { Circle, Path, Svg } from 'react-native-svg';
 import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
 import { Text } from '../../../components/text';
-import { useColors } from '../../../components/theme';
+import { SPACING, useColors } from '../../../components/theme';
 import { useFormatter } from '../../../context/use-formatter';
 import { findSwatch, interpolateColour } from '../../../domain/tools/colour-scale';
 import { TEMPER_BANDS } from '../../../domain/tools/temper-colours';
@@ -60,7 +60,7 @@ function TemperReadout({ liveTemperatureC }: TemperedBladeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  blade: { aspectRatio: BLADE_BOX.width / BLADE_BOX.height, marginVertical: 12 },
+  blade: { aspectRatio: BLADE_BOX.width / BLADE_BOX.height, marginVertical: SPACING.md },
   // The inset keeps a rounded pixel of colour from showing past the stencil.
   oxide: { flex: 1, margin: 1 },
 });

@@ -8,7 +8,7 @@ const DEPTH_SHIFT = { x: 0.5, y: 0.55 };
 /** A long, thin bar is drawn thicker than to scale, so that its shape stays visible. */
 const MIN_PROJECTED_HEIGHT = 18;
 const MIN_SIZE = 2;
-const MARGIN = 12;
+const MARGIN = 8;
 
 /** A bar in points. */
 export type Solid = { shape: BarShape; length: number; depth: number; height: number };

@@ -78,5 +78,5 @@ function ColourCard({ title, subtitle, scale, rangeC, href }: ColourCardProps): 
 
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'flex-start', gap: 0, padding: 0, overflow: 'hidden' },
-  caption: { padding: SPACING.md },
+  caption: { padding: SPACING.md, paddingRight: SPACING.xs },
 });

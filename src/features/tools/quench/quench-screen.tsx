@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Notice } from '../../../components/banner';
-import { Card, ListCard } from '../../../components/card';
+import { ListCard } from '../../../components/card';
 import { NumberInput } from '../../../components/form/number-input';
 import { Screen } from '../../../components/screen';
 import { Section } from '../../../components/section';
@@ -15,7 +15,7 @@ import { compareQuenchMedia } from '../../../domain/tools/quench-comparison';
 import { bindRequiredNumber } from '../calculator/calculator-state';
 import { convertInches } from '../calculator/default-inputs';
 import { type Figure, ResultCard } from '../calculator/result-card';
-import { SteelPickerRow } from '../calculator/steel-picker-row';
+import { SteelCard } from '../calculator/steel-card';
 import { useRouteSteel } from '../calculator/use-route-steel';
 import { COOLING_CHART_HEIGHT, CoolingTimeChart } from './cooling-time-chart';
 import { MediumRow } from './medium-row';
@@ -35,16 +35,13 @@ export function QuenchScreen(): ReactNode {
         drawing={result && <CoolingTimeChart comparison={result} />}
         drawingHeight={COOLING_CHART_HEIGHT}
       />
-      <ListCard>
-        <SteelPickerRow label="Steel" steel={steel} onSelect={selectSteel} />
-      </ListCard>
-      <Card>
+      <SteelCard steel={steel} onSelect={selectSteel}>
         <NumberInput
           label="Thickness"
           rule={SIZE_RULE}
           {...bindRequiredNumber(thicknessMm, setThicknessMm)}
         />
-      </Card>
+      </SteelCard>
       {result && (
         <Section title="In each quench">
           <ListCard>

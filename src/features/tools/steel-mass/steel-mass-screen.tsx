@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Card } from '../../../components/card';
 import { NumberInput } from '../../../components/form/number-input';
-import { Column } from '../../../components/layout';
 import { useFormatter } from '../../../context/use-formatter';
 import { DEFAULT_DENSITY_GRAMS_PER_CM3 } from '../../../domain/bar-stock';
 import type { Steel } from '../../../domain/steels/steel';
@@ -12,7 +11,7 @@ import { CalculatorScreen } from '../calculator/calculator-screen';
 import { createCalculatorHook } from '../calculator/calculator-state';
 import { convertInches, createFlatBar, createFlatInchBar } from '../calculator/default-inputs';
 import { ResultCard } from '../calculator/result-card';
-import { SteelPickerRow } from '../calculator/steel-picker-row';
+import { SteelCard } from '../calculator/steel-card';
 import { BAR_DRAWING_HEIGHT, BarDrawing } from './bar-drawing';
 
 const UNIT_LENGTHS = {
@@ -60,16 +59,12 @@ export function SteelMassScreen(): ReactNode {
       <Card>
         <BarInputs labelPrefix="Bar" value={input.bar} onChange={(bar) => updateInput({ bar })} />
       </Card>
-      <Card>
-        <Column gap="none">
-          <NumberInput label="Density" rule={DENSITY_RULE} {...bindNumber('densityGramsPerCm3')} />
-          <SteelPickerRow
-            label="Density of"
-            steel={steel?.densityGramsPerCm3 === input.densityGramsPerCm3 ? steel : null}
-            onSelect={selectSteel}
-          />
-        </Column>
-      </Card>
+      <SteelCard
+        steel={steel?.densityGramsPerCm3 === input.densityGramsPerCm3 ? steel : null}
+        onSelect={selectSteel}
+      >
+        <NumberInput label="Density" rule={DENSITY_RULE} {...bindNumber('densityGramsPerCm3')} />
+      </SteelCard>
     </CalculatorScreen>
   );
 }

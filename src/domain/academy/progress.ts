@@ -1,4 +1,4 @@
-import { type Lesson, type LessonId, LESSONS, type Level } from './curriculum';
+import { type Lesson, type LessonId, LESSONS, type Level, LEVELS } from './curriculum';
 
 export const MAX_SCORE = 5;
 export const PASSING_SCORE = 3;
@@ -30,4 +30,15 @@ export function isLevelUnlocked(level: Level, bestScores: BestScores): boolean {
 /** Returns the first lesson that is not passed, which is always unlocked. */
 export function findNextLesson(bestScores: BestScores): Lesson | null {
   return LESSONS.find((lesson) => !isLessonPassed(lesson, bestScores)) ?? null;
+}
+
+export function findNewlyUnlockedLevel(
+  previousScores: BestScores,
+  currentScores: BestScores,
+): Level | null {
+  return (
+    LEVELS.find(
+      (level) => isLevelUnlocked(level, currentScores) && !isLevelUnlocked(level, previousScores),
+    ) ?? null
+  );
 }

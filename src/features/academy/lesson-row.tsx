@@ -27,7 +27,7 @@ export function LessonRow({ lesson, bestScores }: LessonRowProps): ReactNode {
         </Text>
       }
       trailing={<LessonStatus lesson={lesson} bestScores={bestScores} />}
-      onPress={() => router.push(`/lessons/${lesson.id}`)}
+      onPress={() => router.navigate(`/lessons/${lesson.id}`)}
     />
   );
 }

@@ -13,6 +13,21 @@ export const STEEL_FAMILY_LABELS: Record<SteelFamily, string> = {
 };
 
 export const ELEMENTS = ['C', 'Mn', 'Si', 'Cr', 'Ni', 'Mo', 'V', 'W', 'N', 'Nb', 'Co'] as const;
+export type AlloyElement = (typeof ELEMENTS)[number];
+
+export const ELEMENT_NAMES: Record<AlloyElement, string> = {
+  C: 'Carbon',
+  Mn: 'Manganese',
+  Si: 'Silicon',
+  Cr: 'Chromium',
+  Ni: 'Nickel',
+  Mo: 'Molybdenum',
+  V: 'Vanadium',
+  W: 'Tungsten',
+  N: 'Nitrogen',
+  Nb: 'Niobium',
+  Co: 'Cobalt',
+};
 
 const ESTIMABLE_FIGURES = [
   'composition',
@@ -29,12 +44,15 @@ const ESTIMABLE_FIGURES = [
   'workingHardness',
   'hardenability',
   'martensiteStart',
+  'equivalents',
 ] as const;
+export type EstimableFigure = (typeof ESTIMABLE_FIGURES)[number];
 
 const rangeSchema = z
   .strictObject({ min: z.number(), max: z.number() })
   .refine(({ min, max }) => min < max);
 const temperingPointSchema = z.strictObject({ temperatureC: z.number(), hardnessHrc: z.number() });
+export type TemperingPoint = z.infer<typeof temperingPointSchema>;
 
 const hardeningSchema = z.strictObject({
   austenitizingTemperatureC: z.number(),
@@ -64,7 +82,12 @@ export const steelSchema = z.strictObject({
   id: z.string().regex(/^[a-z0-9-]+$/),
   grade: z.string(),
   family: z.enum(STEEL_FAMILIES),
+  /** Every search term: equivalents, trade names and misspellings such as `01`. */
   aliases: z.array(z.string()),
+  /** Designations of the same steel in other standards. */
+  equivalents: z.array(z.string()),
+  /** Similar grades whose composition differs. */
+  nearEquivalents: z.array(z.string()),
   uses: z.string(),
   /** Mass percent. */
   composition: z.partialRecord(z.enum(ELEMENTS), z.number().positive()),
@@ -74,8 +97,15 @@ export const steelSchema = z.strictObject({
   normalizingTemperatureC: z.number().nullable(),
   /** Null exactly for steels with under 0.3 % carbon. */
   hardening: hardeningSchema.nullable(),
+  /** Caveats shown beside the figures, in the syntax of `formatContentText`. */
+  notes: z.partialRecord(z.enum(['composition', 'schedule', 'tempering']), z.string()),
   sourceIds: z.array(z.string()),
   /** Figures with no source for this grade. */
   estimatedFigures: z.array(z.enum(ESTIMABLE_FIGURES)),
 });
 export type Steel = z.infer<typeof steelSchema>;
+export type HardenableSteel = Steel & { hardening: Hardening };
+
+export function isHardenable(steel: Steel): steel is HardenableSteel {
+  return steel.hardening !== null;
+}

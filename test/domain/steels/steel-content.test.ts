@@ -40,6 +40,10 @@ describe.each(STEELS)('$grade', (steel) => {
   test('is the first search result for its own grade', () => {
     expect(searchSteels(steel.grade)[0]).toBe(steel);
   });
+
+  test('is the first search result for each of its equivalents', () => {
+    expect(steel.equivalents.filter((name) => searchSteels(name)[0] !== steel)).toEqual([]);
+  });
 });
 
 describe.each(STEELS.filter(({ hardening }) => hardening))('the schedule of $grade', (steel) => {
@@ -51,6 +55,15 @@ describe.each(STEELS.filter(({ hardening }) => hardening))('the schedule of $gra
   test.each([METRIC, IMPERIAL])('raises no warning in $unitSystem units', (options) => {
     const steps = getLibrarySchedule(steel, options.unitSystem);
     expect(listWarnings({ steel, steps, readings: [] }, options)).toEqual([]);
+  });
+
+  test('lists its tempering points by rising temperature', () => {
+    const temperaturesC = steel.hardening.temperingSegments
+      .flat()
+      .map((point) => point.temperatureC);
+    expect(temperaturesC).toEqual(
+      [...new Set(temperaturesC)].sort((first, second) => first - second),
+    );
   });
 
   test('uses an accepted medium', () => {

@@ -5,7 +5,7 @@ import springSteels from '../content/steels/spring.json';
 import stainlessSteels from '../content/steels/stainless.json';
 import toolSteels from '../content/steels/tool.json';
 import { normalizeSearchText } from '../text';
-import type { Steel } from './steel';
+import type { Steel, SteelFamily } from './steel';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -27,6 +27,17 @@ const SEARCH_ENTRIES = STEELS.map((steel) => ({
 
 export function findSteel(steelId: string | null | undefined): Steel | null {
   return STEELS_BY_ID.get(steelId ?? '') ?? null;
+}
+
+/** For an id that is a constant in the code. */
+export function getSteel(steelId: string): Steel {
+  const steel = findSteel(steelId);
+  if (!steel) throw new Error(`Unknown library steelId=${steelId}`);
+  return steel;
+}
+
+export function listFamilySteels(family: SteelFamily): Steel[] {
+  return STEELS.filter((steel) => steel.family === family);
 }
 
 /** Makes `O1`, `0-1` and `AISI o1` equal. */

@@ -1,0 +1,1 @@
+export { SteelDetailScreen as default } from '../../../features/steels/detail/steel-detail-screen';

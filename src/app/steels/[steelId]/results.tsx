@@ -1,0 +1,1 @@
+export { LibraryResultsScreen as default } from '../../../features/steels/results/results-screens';

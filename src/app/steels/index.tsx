@@ -1,0 +1,1 @@
+export { SteelListScreen as default } from '../../features/steels/list/steel-list-screen';

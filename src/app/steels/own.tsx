@@ -1,0 +1,1 @@
+export { OwnSteelScreen as default } from '../../features/steels/results/results-screens';

@@ -1,0 +1,1 @@
+export { UnknownSteelScreen as default } from '../../features/steels/unknown/unknown-steel-screen';

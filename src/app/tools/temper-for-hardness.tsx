@@ -1,0 +1,1 @@
+export { TemperScreen as default } from '../../features/steels/temper/temper-screen';

@@ -1,0 +1,78 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactNode } from 'react';
+import { Circle } from 'react-native-svg';
+import { type ColorName, useColors } from '../../../components/theme';
+import { useSettings } from '../../../context/settings-context';
+import type { TemperingPoint } from '../../../domain/steels/steel';
+import type { TemperOption } from '../../../domain/steels/tempering';
+import { getChartAxes } from '../../../domain/steels/tempering-chart';
+import { convertFromCelsius, type Range } from '../../../domain/units/units';
+import { Axes, BrittleZone, CurveSegment, Marker, PLOT, type Scales } from './plot-layers';
+
+type PlottedCurve = { segments: TemperingPoint[][]; color: ColorName; isEstimate: boolean };
+
+type TemperingPlotProps = {
+  width: number;
+  curves: PlottedCurve[];
+  readings: TemperingPoint[];
+  marker: TemperOption | null;
+  brittleRangeC: Range | null;
+};
+
+/** `curves` and `readings` must hold at least one point between them. */
+export function TemperingPlot({
+  width,
+  curves,
+  readings,
+  marker,
+  brittleRangeC,
+}: TemperingPlotProps): ReactNode {
+  const colors = useColors();
+  const { unitSystem } = useSettings();
+  const curvePoints = curves.flatMap(({ segments }) => segments.flat());
+  const { rangeC, rangeHrc } = getChartAxes([
+    ...curvePoints,
+    ...readings,
+    ...(marker ? [marker] : []),
+  ]);
+  const domainC = [rangeC.min, rangeC.max];
+  const scales: Scales = {
+    x: scaleLinear(domainC, [PLOT.left, width]).clamp(true),
+    displayX: scaleLinear(
+      domainC.map((temperatureC) => convertFromCelsius(temperatureC, unitSystem)),
+      [PLOT.left, width],
+    ),
+    y: scaleLinear([rangeHrc.min, rangeHrc.max], [PLOT.bottom, PLOT.top]).nice(),
+    width,
+  };
+
+  return (
+    <>
+      {brittleRangeC && <BrittleZone scales={scales} rangeC={brittleRangeC} />}
+      <Axes scales={scales} />
+      {curves.map(({ segments, color, isEstimate }) =>
+        segments.map((points, index) => (
+          <CurveSegment
+            key={`${color}-${index}`}
+            scales={scales}
+            points={points}
+            color={color}
+            isEstimate={isEstimate}
+          />
+        )),
+      )}
+      {marker && <Marker scales={scales} temper={marker} />}
+      {readings.map(({ temperatureC, hardnessHrc }, index) => (
+        <Circle
+          key={index}
+          cx={scales.x(temperatureC)}
+          cy={scales.y(hardnessHrc)}
+          r={4.5}
+          fill={colors.info}
+          stroke={colors.surface}
+          strokeWidth={1.5}
+        />
+      ))}
+    </>
+  );
+}

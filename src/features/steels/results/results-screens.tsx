@@ -1,0 +1,34 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RecordLoader } from '../../../components/query-view';
+import { Screen } from '../../../components/screen';
+import { createLibraryChoice } from '../../../domain/steels/steel-choice';
+import { RouteSteelLoader } from '../route-steel-loader';
+import { useOwnSteel } from '../steel-queries';
+import { UnknownSteelLink } from '../unknown-steel-link';
+import { ResultList } from './result-list';
+
+export function LibraryResultsScreen(): ReactNode {
+  return (
+    <RouteSteelLoader>
+      {(steel) => (
+        <Screen title={steel.grade} isScrollable={false}>
+          <ResultList steel={createLibraryChoice(steel.id)} />
+        </Screen>
+      )}
+    </RouteSteelLoader>
+  );
+}
+
+export function OwnSteelScreen(): ReactNode {
+  const { name = '' } = useLocalSearchParams<{ name?: string }>();
+  return (
+    <RecordLoader query={useOwnSteel(name)} noun="steel">
+      {(ownSteel) => (
+        <Screen title={ownSteel.name} isScrollable={false}>
+          <ResultList steel={{ id: null, text: name }} footer={<UnknownSteelLink />} />
+        </Screen>
+      )}
+    </RecordLoader>
+  );
+}

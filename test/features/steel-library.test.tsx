@@ -136,7 +136,7 @@ test('the comparison keeps the second steel when the first changes', async () =>
 
 test('the coupon test explains the chosen outcome', async () => {
   await openRoute('/steels/unknown');
-  await pressControl('radio', 'Coarse and glittery');
+  await pressControl('radio', 'Gritty');
   expect(screen.getByText(/^Hard, but overheated/)).toBeOnTheScreen();
 });
 

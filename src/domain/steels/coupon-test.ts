@@ -38,8 +38,8 @@ export const QUENCH_TEST: CouponTest<QuenchOutcome> = {
   title: 'Quench, gentlest first',
   instructions:
     'Heat a coupon a shade past where a magnet lets go, about {830C}, and cool it in air. Grind off the skin and try a sharp file. If it bites, reheat and quench in warm oil, in a metal can with a lid. If it still bites, try water.',
-  question: 'When did the file first skate?',
-  outcomeLabels: { air: 'After air', oil: 'After oil', water: 'After water', never: 'Never' },
+  question: 'After which did the file first skate?',
+  outcomeLabels: { air: 'Air', oil: 'Oil', water: 'Water', never: 'Never' },
   meanings: {
     air: 'An air-hardening alloy. Do not normalize it or put it in water. Its best heat cannot be found by eye, so keep it for tooling.',
     oil: 'It hardens in your oil at this thickness. Stay with oil: water may crack it.',
@@ -54,8 +54,8 @@ export const SNAP_TEST: CouponTest<SnapOutcome> = {
   title: 'Snap it',
   instructions:
     'Clamp the quenched coupon in a vice at its notch. Put on a face shield, drape a rag over it, and strike it away from you: hard steel throws splinters.',
-  question: 'How did it break?',
-  outcomeLabels: { fine: 'Smooth and grey', coarse: 'Coarse and glittery', bent: 'It bent' },
+  question: 'How does the break look?',
+  outcomeLabels: { fine: 'Smooth', coarse: 'Gritty', bent: 'It bent' },
   meanings: {
     fine: 'Hard, with fine grain. Use the same heat and quench for the piece.',
     coarse:

@@ -14,7 +14,7 @@ import { formatHardnessRange, formatTemperingCoverage } from './tempering-text';
 export const TEMPER_ZONE_LABELS: Record<TemperZone, string> = {
   usual: 'In the usual range',
   above_range: 'Hotter than usual',
-  below_range: 'Too cool to toughen it',
+  below_range: 'Below the usual range',
   embrittlement: 'In the brittle range',
 };
 
@@ -47,7 +47,7 @@ export function answerTemperature(
   temperatureC: number,
   options: UnitOptions,
 ): TemperAnswer {
-  const best = evaluateTemper(steel, temperatureC);
+  const best = evaluateTemper(steel, temperatureC, options.unitSystem);
   if (!best) return createEmptyAnswer(steel, options);
   return { best, alternatives: [], explanation: explainZone(steel, best, options) };
 }

@@ -24,19 +24,25 @@ export function estimateTemperedHardness(steel: Steel, temperatureC: number): nu
 }
 
 /** Returns the outcome of tempering at `temperatureC`, or null outside the data. */
-export function evaluateTemper(steel: Steel, temperatureC: number): TemperOption | null {
+export function evaluateTemper(
+  steel: Steel,
+  temperatureC: number,
+  unitSystem: UnitSystem,
+): TemperOption | null {
   const hardnessHrc = estimateTemperedHardness(steel, temperatureC);
   if (!steel.hardening || hardnessHrc === null) return null;
-  return { temperatureC, hardnessHrc, zone: getTemperZone(steel.hardening, temperatureC) };
+  return {
+    temperatureC,
+    hardnessHrc,
+    zone: getTemperZone(steel.hardening, temperatureC, unitSystem),
+  };
 }
 
 /** Returns the outcome of the library schedule, or null when the steel does not harden. */
 export function evaluateLibraryTemper(steel: Steel, unitSystem: UnitSystem): TemperOption | null {
   if (!steel.hardening) return null;
-  return evaluateTemper(
-    steel,
-    roundReferenceTemperature(steel.hardening.temperTemperatureC, unitSystem),
-  );
+  const temperatureC = roundReferenceTemperature(steel.hardening.temperTemperatureC, unitSystem);
+  return evaluateTemper(steel, temperatureC, unitSystem);
 }
 
 /** Lists every temper that gives `hardnessHrc`, coolest first, rounded as `unitSystem` shows it. */
@@ -51,7 +57,7 @@ export function listTemperOptions(
   return [...new Set(temperaturesC)].map((temperatureC) => ({
     temperatureC,
     hardnessHrc,
-    zone: getTemperZone(hardening, temperatureC),
+    zone: getTemperZone(hardening, temperatureC, unitSystem),
   }));
 }
 
@@ -65,12 +71,17 @@ export function getExtent(points: TemperingPoint[], axis: keyof TemperingPoint):
   return { min: Math.min(...values), max: Math.max(...values) };
 }
 
-function getTemperZone(hardening: Hardening, temperatureC: number): TemperZone {
+/** Compares with the limits as `unitSystem` shows them, so that the advice matches the screen. */
+function getTemperZone(
+  hardening: Hardening,
+  temperatureC: number,
+  unitSystem: UnitSystem,
+): TemperZone {
   const { embrittlementRangeC, temperingRangeC } = hardening;
-  if (embrittlementRangeC && isInRange(temperatureC, includeRoundedLimits(embrittlementRangeC))) {
+  if (embrittlementRangeC && isInRange(temperatureC, roundRange(embrittlementRangeC, unitSystem))) {
     return 'embrittlement';
   }
-  const usualRangeC = includeRoundedLimits(temperingRangeC);
+  const usualRangeC = roundRange(temperingRangeC, unitSystem);
   if (temperatureC < usualRangeC.min) return 'below_range';
   return temperatureC > usualRangeC.max ? 'above_range' : 'usual';
 }
@@ -92,9 +103,14 @@ function solveSegment(segment: TemperingPoint[], targetHrc: number): number[] {
 }
 
 /** Widens `rangeC` to its limits as imperial users see them: 204 °C shows as 400 °F, or 204.4 °C. */
-function includeRoundedLimits({ min, max }: Range): Range {
+function includeRoundedLimits(rangeC: Range): Range {
+  const roundedC = roundRange(rangeC, 'imperial');
+  return { min: Math.min(rangeC.min, roundedC.min), max: Math.max(rangeC.max, roundedC.max) };
+}
+
+function roundRange({ min, max }: Range, unitSystem: UnitSystem): Range {
   return {
-    min: Math.min(min, roundReferenceTemperature(min, 'imperial')),
-    max: Math.max(max, roundReferenceTemperature(max, 'imperial')),
+    min: roundReferenceTemperature(min, unitSystem),
+    max: roundReferenceTemperature(max, unitSystem),
   };
 }

@@ -55,6 +55,9 @@ export function SchedulesScreen(): ReactNode {
 function ScheduleCard({ steel }: { steel: Steel }): ReactNode {
   const { options, formatContentText } = useFormatter();
   const temper = evaluateLibraryTemper(steel, options.unitSystem);
+  const { schedule, tempering } = steel.notes;
+  // A stainless hardness is never shown without its cold-treatment condition.
+  const caveats = [schedule, steel.family === 'stainless' && tempering].filter(Boolean);
   const estimates = listEstimatedScheduleFigures(steel);
   return (
     <Card onPress={() => router.navigate(`/steels/${steel.id}`)}>
@@ -71,11 +74,11 @@ function ScheduleCard({ steel }: { steel: Steel }): ReactNode {
         <Chevron />
       </Row>
       <StepLines steps={getLibrarySchedule(steel, options.unitSystem)} />
-      {steel.notes.schedule ? (
+      {caveats.length > 0 && (
         <Text variant="caption" color="textSecondary">
-          {formatContentText(steel.notes.schedule)}
+          {formatContentText(caveats.join(' '))}
         </Text>
-      ) : null}
+      )}
       {estimates.length > 0 && (
         <Text variant="caption" color="warning">{`Estimated: ${estimates.join(', ')}`}</Text>
       )}

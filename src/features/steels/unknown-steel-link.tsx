@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../components/card';
 import { IconTile } from '../../components/icon';
@@ -9,7 +9,7 @@ export function UnknownSteelLink(): ReactNode {
   return (
     <ListCard>
       <ListRow
-        leading={<IconTile icon={Sparkles} />}
+        leading={<IconTile icon={FlaskConical} />}
         title="Unknown steel"
         subtitle="Spark, quench and snap a coupon"
         onPress={() => router.navigate('/steels/unknown')}

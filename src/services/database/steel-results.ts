@@ -15,7 +15,7 @@ import { heatTreatments } from './schema/heat-treatments';
 import { projects } from './schema/projects';
 
 export const MAX_PLOTTED_RECORD_COUNT = 100;
-const LATEST_RESULT_COUNT = 3;
+const LATEST_RESULT_COUNT = 2;
 
 const { id, steelId, steelText, date, createdAt, thicknessMm, steps, readings } = heatTreatments;
 

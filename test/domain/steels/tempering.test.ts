@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isHardenable } from '../../../src/domain/steels/steel';
 import { getSteel, listFamilySteels, STEELS } from '../../../src/domain/steels/steel-library';
 import { answerTargetHardness, answerTemperature } from '../../../src/domain/steels/temper-answer';

@@ -71,13 +71,7 @@ export function BrittleZone({ scales, rangeC }: { scales: Scales; rangeC: Range 
         fillOpacity={0.1}
       />
       {width >= ZONE_LABEL_WIDTH && (
-        <ChartLabel
-          x={left + width / 2}
-          y={PLOT.top + 10}
-          anchor="middle"
-          color="danger"
-          text="Brittle"
-        />
+        <ChartLabel x={left + 5} y={PLOT.bottom - 9} color="danger" text="Brittle" />
       )}
     </>
   );

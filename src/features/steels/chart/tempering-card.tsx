@@ -11,7 +11,7 @@ export function TemperingCard(chartProps: ComponentProps<typeof TemperingChart>)
   if (series.length === 0 && readings.length === 0) return null;
   return (
     <Card>
-      <CardHeader title="Hardness after tempering" detail={`HRC by ${temperatureUnit}`} />
+      <CardHeader title="Tempered hardness" detail={`HRC by ${temperatureUnit}`} />
       <TemperingChart {...chartProps} />
       {series.map(({ steel, color }) => (
         <TemperingBasis key={color} steel={steel} shouldNameGrade={series.length > 1} />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Columns2 from 'lucide-react-native/icons/columns-2';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/button';
 import { Chip, ChipScroller } from '../../../components/chip';
@@ -79,7 +79,7 @@ function OwnSteelList(): ReactNode {
           <SteelList items={listOwnItems(ownSteels)} />
         ) : (
           <EmptyState
-            drawing={<IconMedallion icon={Sparkles} />}
+            drawing={<IconMedallion icon={FlaskConical} />}
             title="No steels of your own yet"
             message="Type any name as the steel of a heat treatment, such as “Leaf spring”, and its results gather here."
             action={<CouponTestButton />}
@@ -92,7 +92,7 @@ function OwnSteelList(): ReactNode {
 
 function SearchResults({ query, ownSteels }: { query: string; ownSteels: OwnSteel[] }): ReactNode {
   const items = listSearchItems(query, ownSteels);
-  if (items.length > 0) return <SteelList items={items} />;
+  if (items.length > 0) return <SteelList key={query} items={items} />;
   return (
     <NoResults
       message="No grade goes by that name. For scrap, a coupon tells you more than a guess."

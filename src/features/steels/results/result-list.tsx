@@ -14,6 +14,7 @@ import { findSteel } from '../../../domain/steels/steel-library';
 import { formatCount } from '../../../domain/text';
 import {
   MAX_PLOTTED_RECORD_COUNT,
+  type SteelResultFilter,
   type SteelResultSummary,
 } from '../../../services/database/steel-results';
 import { TemperingCard } from '../chart/tempering-card';
@@ -32,8 +33,6 @@ export function ResultList({
   const hardnessesHrc = useReachedHardnesses(steel).data ?? [];
   // Editing a record can remove the selected hardness.
   const hardnessHrc = hardnessesHrc.find((reachedHrc) => reachedHrc === selectedHrc) ?? null;
-  const summaryQuery = useSteelResultSummary(steel);
-  const resultsQuery = useSteelResults({ steel, hardnessHrc });
 
   return (
     <>
@@ -49,27 +48,38 @@ export function ResultList({
           ))}
         </ChipScroller>
       )}
-      <QueryView query={summaryQuery}>
-        {(summary) => (
-          <QueryView query={resultsQuery}>
-            {(results) => (
-              <VirtualList
-                key={String(hardnessHrc)}
-                data={results}
-                pagedQuery={resultsQuery}
-                keyExtractor={({ id }) => id}
-                renderItem={({ item }) => <ResultCard result={item} />}
-                ListHeaderComponent={
-                  hardnessHrc === null ? <Overview steel={steel} summary={summary} /> : null
-                }
-                ListFooterComponent={footer}
-                ListFooterComponentStyle={styles.footer}
-              />
-            )}
-          </QueryView>
-        )}
-      </QueryView>
+      <FilteredResults key={String(hardnessHrc)} filter={{ steel, hardnessHrc }} footer={footer} />
     </>
+  );
+}
+
+type FilteredResultsProps = { filter: SteelResultFilter; footer?: ReactElement };
+
+function FilteredResults({ filter, footer }: FilteredResultsProps): ReactNode {
+  const summaryQuery = useSteelResultSummary(filter.steel);
+  const resultsQuery = useSteelResults(filter);
+  return (
+    <QueryView query={summaryQuery}>
+      {(summary) => (
+        <QueryView query={resultsQuery}>
+          {(results) => (
+            <VirtualList
+              data={results}
+              pagedQuery={resultsQuery}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => <ResultCard result={item} />}
+              ListHeaderComponent={
+                filter.hardnessHrc === null ? (
+                  <Overview steel={filter.steel} summary={summary} />
+                ) : null
+              }
+              ListFooterComponent={footer}
+              ListFooterComponentStyle={styles.footer}
+            />
+          )}
+        </QueryView>
+      )}
+    </QueryView>
   );
 }
 

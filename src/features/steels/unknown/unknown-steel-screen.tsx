@@ -29,7 +29,7 @@ export function UnknownSteelScreen(): ReactNode {
       <Banner
         tone="warning"
         title="Never heat plated steel"
-        message="Zinc, cadmium and old paint give off poisonous fumes. If it is silvery, spangled or yellow-coated, leave it out of the fire."
+        message="Zinc, cadmium and old paint give off poisonous fumes. If it has a bright, spangled or yellowish coating, leave it out of the fire."
       />
       <Section title="1. Cut coupons">
         <Card>

@@ -1,1 +1,7 @@
-export { ProjectListScreen as default } from '../../features/projects/project-list-screen';
+import type { ReactNode } from 'react';
+import { BackupReminder } from '../../features/backup/backup-reminder';
+import { ProjectListScreen } from '../../features/projects/project-list-screen';
+
+export default function ProjectsRoute(): ReactNode {
+  return <ProjectListScreen banner={<BackupReminder />} />;
+}

@@ -19,7 +19,7 @@ function openProjectForm(): void {
   router.navigate('/projects/new');
 }
 
-export function ProjectListScreen(): ReactNode {
+export function ProjectListScreen({ banner }: { banner: ReactNode }): ReactNode {
   const filter = useProjectFilter();
   const listQuery = useProjectList(filter);
   const countsQuery = useProjectCounts();
@@ -41,6 +41,7 @@ export function ProjectListScreen(): ReactNode {
         )
       }
     >
+      {banner}
       <QueryView query={countsQuery}>
         {(counts) =>
           hasProjects ? (

@@ -50,6 +50,13 @@ describe('a new quote', () => {
     expect(screen.getByText('Q-0001 · 15 Jan 2027')).toBeOnTheScreen();
   });
 
+  test('can be deleted without its estimate', async () => {
+    await pressButton('Save quote');
+    await pressButton('Delete quote');
+    await pressButton('Delete');
+    expect(screen.getByText('Turn the estimate into a PDF')).toBeOnTheScreen();
+  });
+
   test('is refused when it expires before its date', async () => {
     services.datePicker.openDialog.mockResolvedValue(new Date('2027-01-14T12:00:00'));
     await pressButton('Valid until: 14 Feb 2027');
@@ -108,6 +115,15 @@ describe('sharing a quote', () => {
     await flushUpdates();
     expect(services.shareFile).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a quote whose estimate is empty cannot be shared', async () => {
+  const emptyProjectId = await seedProject(services);
+  await saveQuote(services, emptyProjectId, QUOTE_INPUT);
+  await renderApp(services, `/projects/${emptyProjectId}/quote`);
+
+  expect(screen.getByText(/Add an estimate line/)).toBeOnTheScreen();
+  expect(screen.queryByText('Share PDF')).not.toBeOnTheScreen();
 });
 
 test('a piece without a client can share its build card', async () => {

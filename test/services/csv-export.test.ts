@@ -122,6 +122,7 @@ test.each([
   ['@forge', "'@forge"],
   ['0171234567', "'0171234567"],
   ['3/16', "'3/16"],
+  ['1.2519', "'1.2519"],
 ])('keeps the name %j as text', async (name, expectedCell) => {
   await seedProject(services, { name });
   expect(await exportRows('projects', EUROS)).toMatchObject([{ Piece: expectedCell }]);

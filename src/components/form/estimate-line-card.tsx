@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../context/use-formatter';
 import {
   calculateEstimateCents,
@@ -15,7 +16,6 @@ import { IconButton } from '../icon-button';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { ChoiceField } from './choice-field';
-import { FieldRow } from './field-frame';
 import { NumberField } from './number-field';
 import { TextField } from './text-field';
 
@@ -45,31 +45,37 @@ export function EstimateLineCard({ index, onRemove }: EstimateLineCardProps): Re
           onPress={onRemove}
         />
       </Row>
-      <FieldRow>
-        <NumberField
-          control={control}
-          name={`${name}.quantity`}
-          label="Quantity"
-          accessibleLabel={`${label} quantity`}
-          rule={ESTIMATE_QUANTITY_RULE}
-        />
-        <TextField
-          control={control}
-          name={`${name}.unit`}
-          label="Unit"
-          aria-label={`${label} unit`}
-          placeholder="h, pcs…"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <NumberField
-          control={control}
-          name={`${name}.unitCostCents`}
-          label="Unit cost"
-          accessibleLabel={`${label} unit cost`}
-          rule={UNIT_COST_RULE}
-        />
-      </FieldRow>
+      <Row gap="sm" align="flex-start" shouldWrap>
+        <Column style={styles.narrowField}>
+          <NumberField
+            control={control}
+            name={`${name}.quantity`}
+            label="Quantity"
+            accessibleLabel={`${label} quantity`}
+            rule={ESTIMATE_QUANTITY_RULE}
+          />
+        </Column>
+        <Column style={styles.narrowField}>
+          <TextField
+            control={control}
+            name={`${name}.unit`}
+            label="Unit"
+            aria-label={`${label} unit`}
+            placeholder="h, pcs…"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Column>
+        <Column style={styles.wideField}>
+          <NumberField
+            control={control}
+            name={`${name}.unitCostCents`}
+            label="Unit cost"
+            accessibleLabel={`${label} unit cost`}
+            rule={UNIT_COST_RULE}
+          />
+        </Column>
+      </Row>
       <Row justify="space-between" gap="sm" shouldWrap>
         <ChoiceField
           control={control}
@@ -90,3 +96,9 @@ function LineAmount({ index }: { index: number }): ReactNode {
   if (!line || !isPricedLine(line)) return null;
   return <Text variant="section">{formatMoney(calculateEstimateCents([line]))}</Text>;
 }
+
+// An equal third of the row would clip a unit cost such as `1250.50 CHF`.
+const styles = StyleSheet.create({
+  narrowField: { flexGrow: 1, flexBasis: 76 },
+  wideField: { flexGrow: 1, flexBasis: 124 },
+});

@@ -6,6 +6,7 @@ export const BUILD_CARD_STYLE = html`<style>
     flex-direction: column;
     justify-content: space-between;
     gap: 16px;
+    margin: 0 2px;
     padding: 26px 32px 20px;
     border: 4px double var(--text);
     text-align: center;
@@ -89,6 +90,9 @@ export const BUILD_CARD_STYLE = html`<style>
   }
   .columns p {
     padding-block: 3px;
+  }
+  .columns section:only-child {
+    text-align: center;
   }
   footer {
     color: var(--text-secondary);

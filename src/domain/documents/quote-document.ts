@@ -50,7 +50,8 @@ function renderParty(heading: string, name: string, details: string[]): Html | n
 }
 
 function renderBrief(project: Project, options: FormatOptions): Html {
-  const details = [getSteelName(project.steel), formatDimensions(project.target, options)];
+  const steelName = getSteelName(project.steel);
+  const details = [steelName && `Steel: ${steelName}`, formatDimensions(project.target, options)];
   return html`
     <h3>${project.name}</h3>
     <p class="details">${joinDetails(details)}</p>

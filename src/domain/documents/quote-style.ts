@@ -90,6 +90,10 @@ export const QUOTE_STYLE = html`<style>
     border-top: 1px solid var(--text);
     font-size: 15px;
     font-weight: 700;
+    vertical-align: middle;
+  }
+  .total:first-child > * {
+    border-top: none;
   }
   .total:last-child td {
     color: var(--accent);

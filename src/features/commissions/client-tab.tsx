@@ -58,7 +58,7 @@ function NoClient({ projectId }: { projectId: string }): ReactNode {
     <EmptyState
       drawing={<IconMedallion icon={Handshake} />}
       title="No client yet"
-      message="Making this for someone? Keep their brief, your quote and their payments with the piece."
+      message="Making this for someone? Keep the brief, quote and payments with the piece."
       action={
         <Column gap="sm">
           <Button

@@ -22,6 +22,12 @@ export function saveQuote(services: Services, projectId: string, input: QuoteInp
   });
 }
 
+export function deleteQuote(services: Services, projectId: string): Promise<void> {
+  return runProjectTransaction(services, projectId, async (transaction) => {
+    await transaction.delete(quotes).where(eq(quotes.projectId, projectId));
+  });
+}
+
 async function selectQuote(transaction: Transaction, projectId: string): Promise<Quote | null> {
   const [quote] = await transaction.select().from(quotes).where(eq(quotes.projectId, projectId));
   return quote ?? null;

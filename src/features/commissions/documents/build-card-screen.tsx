@@ -99,6 +99,6 @@ function CoverPhoto({ project }: { project: Project }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { minHeight: 220, padding: 0, overflow: 'hidden' },
+  cover: { aspectRatio: 4 / 3, padding: 0, overflow: 'hidden' },
   placeholder: { flexGrow: 1, padding: SPACING.lg },
 });

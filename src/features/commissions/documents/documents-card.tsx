@@ -31,7 +31,7 @@ export function DocumentsCard({ commission }: { commission: Commission }): React
       <ListRow
         leading={<IconTile icon={Award} />}
         title="Build card"
-        subtitle="For the buyer, without prices"
+        subtitle="For the box, no prices"
         onPress={() => openBuildCard(project.id)}
       />
     </ListCard>

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { Notice } from '../../../components/banner';
 import { ListCard } from '../../../components/card';
+import { DeleteButton } from '../../../components/dialogs/delete-button';
 import { IconButton } from '../../../components/icon-button';
 import { Column } from '../../../components/layout';
 import { NoteCard } from '../../../components/note-card';
@@ -15,6 +16,7 @@ import { useFormatter } from '../../../context/use-formatter';
 import type { QuotedCommission } from '../../../domain/commissions/commission';
 import { getQuoteFacts } from '../../../domain/commissions/quote';
 import { findQuotedCommission } from '../../../services/commissions';
+import { deleteQuote } from '../../../services/database/quotes';
 import { shareQuote } from '../../../services/documents';
 import { ClientRow } from '../client-row';
 import { EstimateCard } from '../estimate/estimate-card';
@@ -39,17 +41,18 @@ function QuotePreview({ commission }: { commission: QuotedCommission }): ReactNo
   const { project, quote, tax, payments, workshop } = commission;
   const { options } = useFormatter();
   const today = useToday();
+  const hasLines = project.estimateLines.length > 0;
   const isExpired = quote.expiryDate !== null && quote.expiryDate < today;
   return (
     <Screen
-      actions={
-        <IconButton icon={Pencil} label="Edit quote" onPress={() => openQuoteForm(project.id)} />
-      }
+      actions={<QuoteActions projectId={project.id} />}
       footer={
-        <ShareButton
-          label="Share PDF"
-          shareFile={(services) => shareQuote(services, commission, options)}
-        />
+        hasLines && (
+          <ShareButton
+            label="Share PDF"
+            shareFile={(services) => shareQuote(services, commission, options)}
+          />
+        )
       }
     >
       <Column gap="none">
@@ -58,6 +61,7 @@ function QuotePreview({ commission }: { commission: QuotedCommission }): ReactNo
         </Text>
         <Text color="textSecondary">{project.name}</Text>
       </Column>
+      {!hasLines && <Notice tone="warning" message="Add an estimate line before you share this." />}
       {isExpired && payments.length === 0 && (
         <Notice tone="warning" message="This quote has run out. Edit it to set new dates." />
       )}
@@ -70,5 +74,18 @@ function QuotePreview({ commission }: { commission: QuotedCommission }): ReactNo
       <EstimateCard lines={project.estimateLines} tax={tax} payments={payments} />
       <NoteCard title="Terms" text={quote.terms} />
     </Screen>
+  );
+}
+
+function QuoteActions({ projectId }: { projectId: string }): ReactNode {
+  return (
+    <>
+      <DeleteButton
+        noun="quote"
+        message="Its number, dates and terms go for good. The estimate and the payments stay."
+        deleteRecord={(services) => deleteQuote(services, projectId)}
+      />
+      <IconButton icon={Pencil} label="Edit quote" onPress={() => openQuoteForm(projectId)} />
+    </>
   );
 }

@@ -76,7 +76,9 @@ export function TaxFields({ workshopTax }: { workshopTax: Tax | null }): ReactNo
 
 function RunningTotal({ tax }: { tax: Tax }): ReactNode {
   const { formatMoney } = useFormatter();
-  const { totalCents } = calculateBalance(usePricedLines(), tax, []);
+  const lines = usePricedLines();
+  if (lines.length === 0) return null;
+  const { totalCents } = calculateBalance(lines, tax, []);
   return (
     <ListCard>
       <ValueRow label="Total with tax" value={formatMoney(totalCents)} />

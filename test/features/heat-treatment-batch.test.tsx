@@ -126,6 +126,17 @@ test('each piece of a mixed batch keeps its own steel', async () => {
   expect((await listRecords(projectIds)).map(({ steel }) => steel.id)).toEqual(['1084', '5160']);
 });
 
+test('a steel chosen for the form does not override the pieces of a mixed batch', async () => {
+  const projectIds = await seedProjects([{}, { name: 'Axe', steel: STEEL_5160 }]);
+  await openBatchForm(['Hunter', 'Axe']);
+  await pressButton('Steel: 1084');
+  await fillFields({ 'Search, or type your own': '5160' });
+  await pressButton(/^5160/);
+  await pressButton('Save heat treatment');
+
+  expect((await listRecords(projectIds)).map(({ steel }) => steel.id)).toEqual(['1084', '5160']);
+});
+
 test('a recipe for another steel does not change the steel of the piece', async () => {
   await seedProjects([{ name: 'Axe', steel: STEEL_5160 }]);
   await renderApp(services, `/heat-treatments/new?recipeId=${recipeId}`);

@@ -170,6 +170,34 @@ test('the end of another run’s hold shows on this run’s screen', async () =>
   expect(screen.getByRole('button', { name: /Temper · Petty/ })).toHaveTextContent(/Time is up/);
 });
 
+test('a bar above the tabs counts down and leads back to the run', async () => {
+  await seedHoldingRun(services, [projectId]);
+  await renderApp(services);
+  await advanceClock(4);
+  await pressButton(/Austenitize · Hunter.*6:00/);
+  expect(screen.getByText('Ends at 10:10')).toBeOnTheScreen();
+});
+
+test('a hold that ends while a tab is open vibrates, even with notifications denied', async () => {
+  services.notifications.permission = 'denied';
+  await seedHoldingRun(services, [projectId]);
+  await renderApp(services);
+  await advanceClock(10);
+  expect(services.playHaptic).toHaveBeenCalledWith('warning');
+});
+
+test('a piece that is taken out of a batch gets a record of the steps so far', async () => {
+  const projectIds = [projectId, await seedProject(services, { name: 'Petty' })];
+  await renderApp(services, `/runs/${await seedHoldingRun(services, projectIds)}`);
+  await advanceClock(4);
+  await selectMenuAction('Take a piece out');
+  await pressButton('No. 2 · Petty');
+  await pressButton('Save what is done');
+
+  expect(screen.getByRole('heading', { name: 'Petty' })).toBeOnTheScreen();
+  expect(screen.getByText('815 °C · 4 min')).toBeOnTheScreen();
+});
+
 test('a tapped notification opens its run', async () => {
   await seedHoldingRun(services, [projectId]);
   await renderApp(services);

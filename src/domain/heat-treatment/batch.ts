@@ -6,7 +6,7 @@ import {
   heatTreatmentFormSchema,
   type HeatTreatmentInput,
 } from './heat-treatment';
-import { hasSteel, isSameSteel } from './steel-match';
+import { hasSteel, isOtherSteel, isSameSteel } from './steel-match';
 import { addSkippedSections } from './step-drafts';
 
 /** One project's share of a batch. An empty `steel` means the batch's. */
@@ -62,7 +62,7 @@ type ProjectSelection = Pick<BatchDraft, 'items' | 'steel' | 'scheduleSteel'>;
 
 /**
  * Changes the draft's projects from `previous` to `selected`. Their steel and thickness apply
- * except where the user has entered another, and a project of a second steel keeps that steel.
+ * except where the user has entered another, and in a batch of mixed steels each item keeps its own.
  */
 export function applyProjectSelection(
   draft: ProjectSelection,
@@ -74,10 +74,11 @@ export function applyProjectSelection(
   const isDefaultSteel =
     !hasSteel(draft.steel) || isSameSteel(draft.steel, findLeadSteel(previous) ?? scheduleSteel);
 
+  const isMixed = selected.some((project) => isOtherSteel(project.steel, leadSteel));
   const drafts = moveSoleItem(draft.items, previous, selected);
   const items = selected.map((defaults) => ({
     ...(drafts.find((item) => item.projectId === defaults.projectId) ?? createBatchItem(defaults)),
-    steel: isSameSteel(defaults.steel, leadSteel) ? EMPTY_STEEL_CHOICE : defaults.steel,
+    steel: isMixed ? defaults.steel : EMPTY_STEEL_CHOICE,
   }));
   return { items, steel: isDefaultSteel ? leadSteel : draft.steel };
 }

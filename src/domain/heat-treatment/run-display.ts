@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { getLocalDate } from '../local-date';
 import { formatTemperature } from '../units/format-quantity';
 import { formatTimer } from '../units/format-timer';
 import type { UnitOptions } from '../units/units';
@@ -23,6 +25,8 @@ export type StepDisplay = {
   /** From 0 to 1; null for a step with no time. */
   progress: number | null;
   instruction: string;
+  /** The clock time at which a started hold ends. */
+  endTimeText?: string;
 };
 
 /** Returns `4:05` before the end and `+0:30` after it. */
@@ -52,7 +56,22 @@ export function getStepDisplay(
   if (timer === null)
     return { phase, target, figure: formatTimer(durationMs), progress: 0, instruction };
   const progress = Math.min(Math.max((currentTime - timer.startedAt) / durationMs, 0), 1);
-  return { phase, target, figure: formatCountdown(timer, currentTime), progress, instruction };
+  const figure = formatCountdown(timer, currentTime);
+  return {
+    phase,
+    target,
+    figure,
+    progress,
+    instruction,
+    endTimeText: formatEndTime(timer, currentTime),
+  };
+}
+
+/** Returns `Ends at 14:30`, or `Ended 14 Jan at 22:05` on another day. */
+function formatEndTime({ endsAt }: HoldTimer, currentTime: number): string {
+  const isToday = getLocalDate(endsAt) === getLocalDate(currentTime);
+  const verb = currentTime < endsAt ? 'Ends' : 'Ended';
+  return `${verb} ${format(endsAt, isToday ? "'at' HH:mm" : "d MMM 'at' HH:mm")}`;
 }
 
 function getQuenchDisplay(
@@ -81,7 +100,7 @@ function getHoldInstruction(step: HoldStep, phase: StepPhase, endInstruction: st
   // A magnet lets go at 770 °C or below, which is too cold to harden most steels.
   const magnetHint =
     step.type === 'austenitize' && step.judgedBy === 'magnet'
-      ? 'Go a shade hotter than non-magnetic. '
+      ? 'Go a shade hotter than non-magnetic.\n'
       : '';
   switch (phase) {
     case 'untimed':

@@ -3,7 +3,7 @@ import { getCurrentStep } from './run';
 import type { RunStep } from './run-step';
 import type { HoldStepType, QuenchStep } from './step';
 
-const AT_HEAT = 'Start the timer once the steel is evenly at heat.';
+const AT_HEAT = 'Start once the steel is evenly at heat.';
 
 export const START_INSTRUCTIONS: Record<HoldStepType, string> = {
   normalize: AT_HEAT,
@@ -11,8 +11,8 @@ export const START_INSTRUCTIONS: Record<HoldStepType, string> = {
   preheat: AT_HEAT,
   austenitize: AT_HEAT,
   cold_treatment:
-    'Start the timer once the steel is in. Wear insulated gloves and eye protection, and ventilate.',
-  temper: 'Start the timer once the steel is at heat. Check the oven with a thermometer.',
+    'Start once the steel is in.\nWear insulated gloves and eye protection, and ventilate.',
+  temper: 'Start once the steel is at heat.\nCheck the oven with a thermometer.',
 };
 
 const END_INSTRUCTIONS: Record<HoldStepType, string> = {
@@ -67,7 +67,7 @@ const COLD_TREATMENT_REMINDER: TemperReminder = {
 const OIL_CHECKS = [
   'Metal tank, lid in reach, no water in the oil.',
   'Gloves and eye protection on, face clear.',
-  'Go right under: half-dipped steel lights the oil.',
+  'Go right under: a half dip lights the oil.',
   'If it burns, put the lid on. Never use water.',
 ];
 const WATER_CHECKS = [
@@ -83,7 +83,7 @@ export const QUENCH_SAFETY_CHECKS: Record<QuenchMedium, string[]> = {
   medium_oil: OIL_CHECKS,
   canola: OIL_CHECKS,
   plate: [
-    'Plates dry, open and close to the kiln.',
+    'Plates dry and within reach.',
     'Gloves and eye protection on: foil is sharp.',
     'The plates get hot enough to burn.',
   ],

@@ -26,15 +26,15 @@ export function BatchItemCard({ item, itemIndex, hasReadings }: BatchItemCardPro
   if (!project) return null;
   const fieldProps = { itemIndex, labelSuffix: `, No. ${project.serialNumber}` };
   return (
-    <Card style={[styles.card, hasReadings && styles.cardWithReadings]}>
+    <Card style={styles.card}>
       <ListRow
         leading={<ProjectThumbnail project={project} size={44} />}
         title={project.name}
         subtitle={formatProjectDetails(project.serialNumber, getItemSteel(item.steel, batchSteel))}
       />
       <ThicknessField {...fieldProps} />
-      <NoteField {...fieldProps} />
       {hasReadings && <ReadingsEditor {...fieldProps} />}
+      <NoteField {...fieldProps} />
     </Card>
   );
 }
@@ -68,5 +68,4 @@ export function NoteField({ itemIndex, labelSuffix = '' }: ItemFieldProps): Reac
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.sm },
-  cardWithReadings: { paddingBottom: 0 },
 });

@@ -68,7 +68,7 @@ export function ProjectsField({
         onPress={() => setIsPickerOpen(true)}
       />
       <Sheet
-        title={isBatch ? 'Choose pieces' : 'Choose a piece'}
+        title={isSavedRecord ? 'Choose a piece' : 'Choose pieces'}
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         isFullHeight

@@ -34,7 +34,7 @@ export function CurrentStepCard({ steps }: { steps: RunStep[] }): ReactNode {
   const colors = useColors();
   const { options } = useFormatter();
   const { runStep } = getCurrentStep(steps);
-  const { phase, target, figure, progress, instruction } = getStepDisplay(
+  const { phase, target, figure, progress, instruction, endTimeText } = getStepDisplay(
     steps,
     useCurrentTime(),
     options,
@@ -66,6 +66,11 @@ export function CurrentStepCard({ steps }: { steps: RunStep[] }): ReactNode {
         {figure}
       </Text>
       {progress !== null && <ProgressBar progress={progress} color={colors[palette.figure]} />}
+      {endTimeText !== undefined && (
+        <Text variant="small" color={palette.text} align="center" style={styles.endTime}>
+          {endTimeText}
+        </Text>
+      )}
       <Text
         variant="section"
         color={palette.text}
@@ -90,5 +95,6 @@ function ProgressBar({ progress, color }: { progress: number; color: string }): 
 const styles = StyleSheet.create({
   card: { borderRadius: 28, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
   bar: { height: SPACING.sm, borderRadius: RADII.pill },
-  instruction: { marginTop: SPACING.lg },
+  endTime: { marginTop: SPACING.sm },
+  instruction: { marginTop: SPACING.md },
 });

@@ -31,7 +31,7 @@ const LIGHT_COLORS: Colors = {
   border: '#DAD4CB',
   text: '#1C1917',
   textSecondary: '#625A51',
-  accent: '#AD3E08',
+  accent: '#A53A06',
   onAccent: '#FFFFFF',
   warning: '#775800',
   info: '#1F5BA8',

@@ -23,7 +23,9 @@ test('glossary', async ({ page }) => {
 test('daily tip', async ({ page }) => {
   await page.goto('/daily-tip');
   await saveScreenshot(page, 'daily-tip-first');
-  await page.goto('/daily-tip?sample');
+  await page.goto('/academy?sample');
+  await saveScreenshot(page, 'daily-tip-card');
+  await pressButton(page, /Today’s tip/);
   await saveScreenshot(page, 'daily-tip');
 });
 

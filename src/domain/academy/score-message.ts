@@ -9,5 +9,5 @@ export function formatScoreMessage(score: number, previousBestScore: number | un
   if (score === MAX_SCORE) return 'Full marks. Now try it at the forge.';
   if (isRetake && score > previousBestScore)
     return `A new best, up from ${previousBestScore}/${MAX_SCORE}.`;
-  return 'Retake it whenever you like. Your best score is kept.';
+  return 'If you retake it, your best score is kept.';
 }

@@ -32,7 +32,7 @@ export function LockedLessonScreen({ lesson, bestScores }: LockedLessonScreenPro
           {loadLessonContent(lesson.id).summary}
         </Text>
       </Column>
-      <Section title={`First score ${PASSING_SCORE} of ${MAX_SCORE} or better in`}>
+      <Section title={`Score ${PASSING_SCORE}/${MAX_SCORE} in these first`}>
         <ListCard>
           {listBlockingLessons(lesson.level, bestScores).map((blockingLesson) => (
             <LessonRow key={blockingLesson.id} lesson={blockingLesson} bestScores={bestScores} />

@@ -9,8 +9,7 @@ import { COMPETENCIES } from '../../../domain/academy/curriculum';
 
 const HEIGHT = 204;
 const MAX_RADIUS = 82;
-/** The width of the longest label, "Heat treatment". */
-const SIDE_LABEL_WIDTH = 84;
+const SIDE_LABEL_WIDTH = 60;
 const LABEL_GAP = 8;
 const LABEL_LINE_HEIGHT = 14;
 const RING_FRACTIONS = [1 / 3, 2 / 3, 1];
@@ -68,7 +67,7 @@ type RadarAxisProps = { score: CompetencyScore; axisIndex: number; radius: numbe
 function RadarAxis({ score, axisIndex, radius }: RadarAxisProps): ReactNode {
   const [x, y] = getAxisPoint(axisIndex, radius);
   const isVertical = Math.round(x) === 0;
-  const sideLabel = { x: x + Math.sign(x) * LABEL_GAP, anchor: x > 0 ? 'start' : 'end' } as const;
+  const labelParts = [...score.competency.split(' '), formatPercent(score)];
   return (
     <>
       <Line x2={x} y2={y} stroke={useColors().border} />
@@ -77,13 +76,18 @@ function RadarAxis({ score, axisIndex, radius }: RadarAxisProps): ReactNode {
           x={0}
           y={y + Math.sign(y) * 1.5 * LABEL_GAP}
           anchor="middle"
-          text={`${score.competency} ${formatPercent(score)}`}
+          text={labelParts.join(' ')}
         />
       ) : (
-        <>
-          <ChartLabel {...sideLabel} y={y - LABEL_LINE_HEIGHT / 2} text={score.competency} />
-          <ChartLabel {...sideLabel} y={y + LABEL_LINE_HEIGHT / 2} text={formatPercent(score)} />
-        </>
+        labelParts.map((text, lineIndex) => (
+          <ChartLabel
+            key={text}
+            x={x + Math.sign(x) * LABEL_GAP}
+            y={y + (lineIndex - (labelParts.length - 1) / 2) * LABEL_LINE_HEIGHT}
+            anchor={x > 0 ? 'start' : 'end'}
+            text={text}
+          />
+        ))
       )}
     </>
   );

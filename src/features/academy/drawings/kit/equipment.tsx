@@ -47,9 +47,9 @@ export function Horn(placement: Placement): ReactNode {
   );
 }
 
-/** A leg vice. The origin is the top of the gap between its jaws. */
+/** The origin is the top of the gap between its jaws. */
 export function Vice({ gap, ...placement }: Placement & { gap: number }): ReactNode {
-  const jaw = <Shape material="iron" d="M0 0H12Q28 6 26 24L20 44V70H7V40Q14 20 0 14Z" />;
+  const jaw = <Shape material="iron" d="M0 0H14Q28 4 26 22L20 40V64H7V38Q12 20 0 14Z" />;
   return (
     <Group {...placement}>
       <Shape material="steel" d="M-44 38H48v9H-44Z" />
@@ -62,6 +62,7 @@ export function Vice({ gap, ...placement }: Placement & { gap: number }): ReactN
       <Group x={-gap / 2} y={0} isMirrored>
         {jaw}
       </Group>
+      <Shape material="darkIron" d="M-32 54H32V64H40V72H-40V64H-32Z" />
       <Stroke material="iron" width={4} d="M48 20V66" />
       <Disc material="iron" x={48} y={42} radius={7} />
     </Group>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Arrow, Label, Leader } from '../kit/annotations';
 import { AnvilEnd, Horn } from '../kit/equipment';
-import { Group } from '../kit/group';
+import { Group, Repeat } from '../kit/group';
 import { Hammer, Tongs } from '../kit/hand-tools';
 import { Disc, HotSteel, ROOM_TEMPERATURE_C, Shape, Stroke } from '../kit/materials';
 
@@ -31,7 +31,7 @@ function BladePoint(): ReactNode {
           d="M-212-24H-44Q-26-22 0-2V0L-40 6H-212Z"
         />
       </Group>
-      <Hammer x={216} y={80} angle={40} />
+      <Hammer x={216} y={80} angle={40} scale={0.85} />
       <Arrow from={[274, 50]} to={[252, 76]} />
       <Label x={56} y={98} text="Bar on edge" />
     </>
@@ -86,25 +86,32 @@ function BevelForging(): ReactNode {
       <Label x={96} y={88} anchor="end" text="Lift the spine" />
       <Leader d="M210 94H228" />
       <Label x={232} y={86} anchor="start" text="Edge at the" color="text" />
-      <Label x={232} y={102} anchor="start" text="anvil's side" color="text" />
+      <Label x={232} y={102} anchor="start" text="anvil’s side" color="text" />
     </>
   );
 }
 
 function ScribedEdge(): ReactNode {
+  const edgeLine = 'M98 0H180Q232-2 262-32v1.5Q232 0 180 2H98Z';
   return (
     <>
-      <Shape material="iron" d="M6 112H314v14H6Z" />
-      <Shape material="steel" d="M14 80H226V112H14Z" />
-      <Shape material="water" d="M70 80H226V112H70Z" />
-      <Shape material="steel" d="M70 90H226v2.5H70ZM70 100H226v2.5H70Z" />
-      <Shape material="darkIron" d="M254 112V102H274V40H284V102H304V112Z" />
-      <Shape material="steel" d="M226 91L242 88H304V94H242Z" />
-      <Disc material="brass" x={279} y={91} radius={7} />
-      <Label x={279} y={28} text="Scriber" />
-      <Leader d="M140 88V62" />
-      <Label x={140} y={52} text="Two lines, {1 mm|0.04 in} apart" color="text" />
-      <Label x={160} y={142} text="Inked edge towards you, on a flat plate" />
+      <Shape material="iron" opacity={0.4} d="M4 132L24 40H316L296 132Z" />
+      <Shape material="steel" d="M26 74H92V92H26Z" />
+      <Shape material="steel" d="M32 52H196Q236 52 262 60Q232 90 180 92H98L92 74H26Z" />
+      <Shape material="water" d="M98 92H180Q232 90 262 60V80Q232 110 180 112H98Z" />
+      <Shape material="steel" d="M92 74L98 92V112L92 92Z" />
+      <Group x={0} y={98}>
+        <Repeat count={2} stepY={6}>
+          <Shape material="lining" d={edgeLine} />
+        </Repeat>
+      </Group>
+      <Shape material="darkIron" d="M252 126V116H270V62H278V116H294V126Z" />
+      <Shape material="steel" d="M216 99L234 96H294V102H234Z" />
+      <Disc material="brass" x={274} y={99} radius={6} />
+      <Leader d="M274 58V30M150 108V138" />
+      <Label x={274} y={22} text="Scriber" />
+      <Label x={130} y={22} text="Blade on a flat plate" />
+      <Label x={150} y={147} text="Two lines in the ink, {1 mm|0.04 in} apart" color="text" />
     </>
   );
 }

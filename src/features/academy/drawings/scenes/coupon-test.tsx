@@ -23,6 +23,7 @@ function SparkTest(): ReactNode {
       <Disc material="iron" x={256} y={66} radius={14} />
       <Disc material="steel" x={256} y={66} radius={5} />
       <Shape material="steel" d="M50 54H211V66H50Z" />
+      <Shape material="iron" d="M184 67H209v5H202L214 116H235v7H208L194 72H184Z" />
       <Spark x={209} y={68} angle={104} length={58} />
       <Spark x={209} y={68} angle={118} length={88} />
       <Spark x={209} y={68} angle={130} length={52} />
@@ -91,8 +92,8 @@ function BreakTest(): ReactNode {
       <Group x={118} y={74} angle={32}>
         <Shape material="steel" d="M-4 0l3-2l2 2l3-2v-40h-8Z" />
       </Group>
-      <Hammer x={104} y={58} angle={-75} scale={0.62} isMirrored />
-      <Arrow from={[24, 52]} to={[58, 52]} />
+      <Hammer x={122} y={54} angle={-58} scale={0.52} isMirrored />
+      <Arrow from={[58, 20]} to={[88, 34]} />
       <Arrow from={[148, 34]} via={[168, 36]} to={[178, 56]} />
       <GrainView x={256} y={32} grainSize={2} />
       <Label x={256} y={68} text="Fine: good" color="success" />

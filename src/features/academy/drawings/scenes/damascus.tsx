@@ -22,7 +22,7 @@ function StackedBillet(): ReactNode {
     <>
       <Shape material="iron" d="M8 76H110v10H8Z" />
       <Layers x={110} y={50} width={140} height={60} />
-      <Stroke material="brass" width={3} d="M136 48V112M224 48V112M132 40l4 8l4-8M220 40l4 8l4-8" />
+      <Stroke material="iron" width={3} d="M136 48V112M224 48V112M132 40l4 8l4-8M220 40l4 8l4-8" />
       <Leader d="M252 56H266M252 92H266" />
       <Label x={270} y={56} anchor="start" text="1084" color="text" />
       <Label x={270} y={92} anchor="start" text="15N20" color="text" />
@@ -91,8 +91,9 @@ function LadderGrooves(): ReactNode {
       <Label x={160} y={12} text="Staggered grooves" />
       <Group x={10} y={26}>
         <Clip d={GROOVED_BAR_OUTLINE}>
-          <Repeat count={2} stepY={18}>
-            <Layers x={0} y={0} width={300} height={18} />
+          <Shape material="steel" d={GROOVED_BAR_OUTLINE} />
+          <Repeat count={4} stepY={8}>
+            <Shape material="darkIron" d="M0 4H300v4H0Z" />
           </Repeat>
         </Clip>
         <Stroke material="iron" d={GROOVED_BAR_OUTLINE} />

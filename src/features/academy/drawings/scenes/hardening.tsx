@@ -63,7 +63,7 @@ function MuffleHeat(): ReactNode {
       <Blade x={172} y={84} scale={0.78} temperaturesC={[600, 800, 840, 840, 840]} />
       <Tongs x={124} y={93} scale={0.95} />
       <Leader d="M112 46L138 69" />
-      <Label x={108} y={42} anchor="end" text="Closed pipe" />
+      <Label x={108} y={42} anchor="end" text="Pipe, open here" />
       <Label x={72} y={128} text="Even cherry, {815C}" color="text" />
     </>
   );
@@ -72,15 +72,15 @@ function MuffleHeat(): ReactNode {
 function BladeQuench(): ReactNode {
   return (
     <>
-      <Tank x={160} y={34} width={72} height={122} liquid="oil">
+      <Tank x={160} y={50} width={72} height={106} liquid="oil">
         <Blade
           x={6}
-          y={52}
+          y={49}
           angle={90}
-          scale={0.52}
+          scale={0.42}
           temperaturesC={[ROOM_TEMPERATURE_C, 780, 830, 830, 830]}
         />
-        <Tongs x={0} y={20} angle={32} scale={0.72} />
+        <Tongs x={0} y={22} angle={90} scale={0.57} />
       </Tank>
       <Arrow from={[216, 88]} to={[216, 62]} />
       <Arrow from={[216, 98]} to={[216, 124]} />

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { Arrow, Label, Leader } from '../kit/annotations';
 import { Forge } from '../kit/equipment';
-import { Group, Repeat } from '../kit/group';
+import { Group } from '../kit/group';
 import { Hammer, Magnet } from '../kit/hand-tools';
-import { Disc, HotSteel, ROOM_TEMPERATURE_C, Shape, Stroke } from '../kit/materials';
+import { Clip, Disc, HotSteel, ROOM_TEMPERATURE_C, Shape, Stroke } from '../kit/materials';
+import { Blade, BLADE_OUTLINE } from '../kit/workpieces';
 
 export const HEAT_READING_SCENES = [
   ShadedForge,
@@ -82,14 +83,20 @@ function MagnetCheck(): ReactNode {
 function Decalescence(): ReactNode {
   return (
     <>
-      <Repeat count={3} stepY={50}>
-        <HotSteel temperaturesC={[850]} d="M10 14H170L206 46H10Z" />
-      </Repeat>
-      <Shape material="scale" opacity={0.55} d="M10 14H164Q160 36 126 34T70 38T10 39Z" />
-      <Shape material="scale" opacity={0.55} d="M10 64H96Q84 78 58 75T10 80Z" />
-      <Label x={220} y={30} anchor="start" text="Changing" />
-      <Label x={220} y={80} anchor="start" text="Nearly there" />
-      <Label x={220} y={130} anchor="start" text="Shadows gone" color="success" />
+      <Blade x={90} y={14} temperaturesC={[850]}>
+        <Clip d={BLADE_OUTLINE}>
+          <Shape material="scale" opacity={0.6} d="M-84-4H102Q96 20 62 19T20 24T-84 30Z" />
+        </Clip>
+      </Blade>
+      <Blade x={90} y={64} temperaturesC={[850]}>
+        <Clip d={BLADE_OUTLINE}>
+          <Shape material="scale" opacity={0.6} d="M-50-4H56Q48 9 24 8T-6 14T-50-4Z" />
+        </Clip>
+      </Blade>
+      <Blade x={90} y={114} temperaturesC={[850]} />
+      <Label x={224} y={28} anchor="start" text="Changing" />
+      <Label x={224} y={78} anchor="start" text="Nearly there" />
+      <Label x={224} y={128} anchor="start" text="Shadows gone" color="success" />
     </>
   );
 }

@@ -30,7 +30,7 @@ function ScrollTip(): ReactNode {
       <Group x={198} y={89} angle={180} isMirrored>
         <HotSteel temperaturesC={SCROLLING_HEAT_C} d={outline} />
       </Group>
-      <Hammer x={215} y={87} angle={38} />
+      <Hammer x={215} y={87} angle={38} scale={0.9} />
       <Arrow from={[266, 70]} via={[264, 100]} to={[236, 112]} />
       <Arrow from={[30, 70]} to={[76, 70]} />
       <Label x={54} y={54} text="Feed forward" />
@@ -51,7 +51,7 @@ function RolledScroll(): ReactNode {
       <Group x={180} y={91}>
         <HotSteel temperaturesC={SCROLLING_HEAT_C} d={outline} />
       </Group>
-      <Hammer x={206} y={56} angle={42} scale={0.62} />
+      <Hammer x={206} y={56} angle={42} scale={0.56} />
       <Arrow from={[272, 44]} to={[240, 70]} />
       <Label x={76} y={62} text="Roll it towards you" />
     </>

@@ -33,10 +33,10 @@ function KilnSoak(): ReactNode {
       <HotSteel temperaturesC={[1040, 1110, 1040]} d="M62 36H194V120H62Z" />
       <Stroke material="redPaint" width={1.5} d={`M68 48${'l4-5l4 5'.repeat(15)}`} />
       <HotSteel temperaturesC={[1000]} d="M74 76H182v32H74Z" />
-      <Stroke material="scale" d="M78 108V80H178V108" />
+      <Blade x={119} y={86} scale={0.47} temperaturesC={[1070]} />
       <Shape material="lining" d="M94 96h8v24h-8ZM154 96h8v24h-8Z" />
       <Stroke material="iron" width={3} d="M216 78H236M236 50H310V106H236Z" />
-      <Label x={273} y={69} text="{1070C}" color="accent" />
+      <Label x={273} y={69} text="{1079C}" color="accent" />
       <Label x={273} y={88} text="10 min" color="text" />
     </>
   );
@@ -54,7 +54,8 @@ function PlateQuench(): ReactNode {
       <Group x={16} y={122}>
         {plate}
       </Group>
-      <HotSteel temperaturesC={[980, 1040, 980]} d="M34 116L52 102H208L190 116Z" />
+      <HotSteel temperaturesC={[980, 1040, 980]} d="M28 119L50 102H214L192 119Z" />
+      <Blade x={112} y={104} scale={0.45} temperaturesC={[1100]} />
       <Group x={16} y={66}>
         {plate}
       </Group>
@@ -63,7 +64,7 @@ function PlateQuench(): ReactNode {
       </Repeat>
       <Label x={236} y={56} anchor="start" text="Aluminium" />
       <Leader d="M208 106L232 96" />
-      <Label x={236} y={94} anchor="start" text="Blade in its foil" color="text" />
+      <Label x={236} y={94} anchor="start" text="Foil packet" color="text" />
     </>
   );
 }
@@ -74,9 +75,8 @@ function ColdTreatment(): ReactNode {
       <Shape material="steel" d="M96 32Q70 40 70 62V156H170V62Q170 40 144 32Z" />
       <Tank x={120} y={26} width={46} height={120} liquid="water">
         <Blade x={6} y={56} angle={90} scale={0.48} material="darkIron" />
-        <Stroke material="darkIron" width={1.5} d="M1 25V-4" />
+        <Stroke material="darkIron" width={1.5} d="M1 25V-16q0-6 6-6t6 6" />
       </Tank>
-      <Stroke material="paleWood" width={4} d="M86 22H154" />
       <Stroke
         material="water"
         width={2}
@@ -108,7 +108,7 @@ function HardnessTest(): ReactNode {
       <Shape material="darkIron" d="M106 96h40v10h-40ZM100 120h52v6h-52Z" />
       <Shape material="steel" d="M78 89H200L286 92L200 96H78Z" />
       <Leader d="M150 34H186" />
-      <Label x={192} y={34} anchor="start" text="62 HRC" color="text" />
+      <Label x={192} y={34} anchor="start" text="63 HRC" color="text" />
       <Leader d="M150 98L186 118" />
       <Label x={192} y={120} anchor="start" text="Clean, parallel faces" />
     </>

@@ -100,4 +100,11 @@ test.describe(() => {
   test('every tool on a narrow phone in imperial units', async ({ page }) => {
     await saveEveryTool(page, 'tools-narrow');
   });
+
+  test('a two-digit bevel angle on a narrow phone', async ({ page }) => {
+    await page.goto('/tools/bevel');
+    await fillFields(page, { 'Spine thickness': '1/4', 'Bevel width': '5/16' });
+    await scrollDown(page, -650);
+    await saveScreenshot(page, 'tools-narrow-bevel-steep');
+  });
 });

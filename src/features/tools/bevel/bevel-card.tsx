@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
@@ -22,24 +23,25 @@ export function BevelCard({ liveInput }: { liveInput: SharedValue<BevelInput | n
   const bevel = input && calculateBevel(input).result;
   return (
     <Card>
-      <Row gap="sm">
+      <Row gap="none">
         <Column isFlexible>
           <DrawingSlot height={SECTION_DRAWING_HEIGHT}>
             {input && <SectionDrawing input={input} liveInput={liveInput} />}
           </DrawingSlot>
         </Column>
-        <Column align="center" isFlexible>
-          <Column>
-            <Answer {...getBevelAnswer(bevel, formatter)} />
-            <Stat
-              label="Included"
-              value={
-                bevel ? `${formatter.formatNumber(2 * bevel.anglePerSideDegrees, 1)}°` : NO_VALUE
-              }
-            />
-          </Column>
+        <Column style={styles.angles}>
+          <Answer {...getBevelAnswer(bevel, formatter)} />
+          <Stat
+            label="Included"
+            value={
+              bevel ? `${formatter.formatNumber(2 * bevel.anglePerSideDegrees, 1)}°` : NO_VALUE
+            }
+          />
         </Column>
       </Row>
     </Card>
   );
 }
+
+// A fixed share keeps the drawing still when the angle gains a digit.
+const styles = StyleSheet.create({ angles: { width: '45%', minWidth: 134 } });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { Notice } from '../../../components/banner';
 import { Card } from '../../../components/card';
+import { ChipScroller } from '../../../components/chip';
+import { ChoiceInput } from '../../../components/form/choice-field';
 import { useFormatter } from '../../../context/use-formatter';
 import { calculateBevel, GRIND_LABELS } from '../../../domain/tools/bevel';
 import { CalculatorScreen } from '../calculator/calculator-screen';
 import { createCalculatorHook } from '../calculator/calculator-state';
-import { ChoiceScroller } from '../calculator/choice-scroller';
 import { convertInches } from '../calculator/default-inputs';
 import { useLiveValue } from '../slider/live-value';
 import { BevelCard, getBevelAnswer } from './bevel-card';
@@ -41,13 +42,16 @@ export function BevelScreen(): ReactNode {
   return (
     <CalculatorScreen title="Bevel" answer={getBevelAnswer(result, formatter)}>
       <BevelCard liveInput={liveInput} />
-      <ChoiceScroller
-        label="Grind"
+      <ChipScroller>
+        <ChoiceInput
+          label="Grind"
+          isLabelHidden
 
-        options={GRIND_LABELS}
-        value={input.grind}
-        onChange={(grind) => updateInput({ grind })}
-      />
+          options={GRIND_LABELS}
+          value={input.grind}
+          onChange={(grind) => updateInput({ grind })}
+        />
+      </ChipScroller>
       <Card>
         <BevelSliderRow label="Spine thickness" size="spineThicknessMm" {...rowProps} />
         <BevelSliderRow label="Blade width" size="bladeWidthMm" {...rowProps} />

@@ -82,6 +82,7 @@ function WorkingHeatRow({ heat, onSelect }: WorkingHeatRowProps): ReactNode {
 }
 
 function HardeningNotice({ steel: { grade, hardening } }: { steel: Steel }): ReactNode {
+  const { formatReferenceTemperature } = useFormatter();
   if (hardening === null)
     return <Notice tone="textSecondary" message={`${grade} has too little carbon to harden.`} />;
   if (!hardening.isForgeHardenable) {
@@ -95,7 +96,7 @@ function HardeningNotice({ steel: { grade, hardening } }: { steel: Steel }): Rea
   return (
     <Notice
       tone="textSecondary"
-      message={`A magnet lets go before ${grade} is hot enough to harden. Go a shade brighter.`}
+      message={`A magnet lets go before ${grade} is hot enough to harden. Keep heating to ${formatReferenceTemperature(hardening.austenitizingTemperatureC)}.`}
     />
   );
 }

@@ -10,8 +10,8 @@ export const STEP_SIZE_RULE: NumberRule = { ...CONSUMABLE_QUANTITY_RULE, isMinEx
 const QUANTITY_DECIMAL_COUNT = 4;
 
 export const SUGGESTED_UNITS: Record<UnitSystem, string[]> = {
-  metric: ['pcs', 'kg', 'L', 'belts', 'sheets', 'bags'],
-  imperial: ['pcs', 'lb', 'gal', 'belts', 'sheets', 'bags'],
+  metric: ['pcs', 'kg', 'L', 'belts', 'sheets'],
+  imperial: ['pcs', 'lb', 'gal', 'belts', 'sheets'],
 };
 const REGULAR_PLURAL_UNIT =
   /^(bag|belt|block|bottle|can|cylinder|disc|gallon|liter|litre|pack|pair|pc|piece|rod|roll|sack|set|sheet|tank|tin|tube)s$/i;

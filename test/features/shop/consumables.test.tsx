@@ -96,6 +96,13 @@ describe.each([
     expect(services.notifications.delivered).toEqual([]);
   });
 
+  test('a fall to the threshold shows on the tab', async () => {
+    await pressButton('Use 1 kg of Flux');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Shop, 1 low on stock')).toBeOnTheScreen();
+  });
+
   test('the consumable says that notifications are off', async () => {
     await pressButton(/^Flux/);
     expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen();

@@ -52,3 +52,21 @@ test('leads to handle materials that can be sorted', async () => {
 
   expect(screen.getAllByLabelText(/^Wet grip:/)[0]).toHaveAccessibleName('Wet grip: 5 of 5');
 });
+
+test('the tab badge counts the low consumables', async () => {
+  for (const quantity of [0, 5, 6]) await seedConsumable(services, { quantity });
+  await renderApp(services);
+  expect(screen.getByLabelText('Shop, 2 low on stock')).toHaveTextContent(/2/);
+});
+
+test('restocking the last low consumable clears the tab badge', async () => {
+  await seedConsumable(services, { quantity: 5 });
+  await renderApp(services, '/shop');
+
+  await pressButton(/^Flux/);
+  await pressButton('Add 1 kg of Flux');
+  await pressButton('Back');
+
+  expect(screen.getByText('All in order')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/low on stock/)).toBeNull();
+});

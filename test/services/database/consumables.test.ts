@@ -5,6 +5,7 @@ import {
   stepConsumableQuantity,
   updateConsumable,
 } from '../../../src/services/database/consumables';
+import { createDeviceWithProjects, exportArchive, importArchive } from '../../support/backups';
 import { FLUX, seedConsumable, seedSupplier } from '../../support/shop-fixtures';
 import { createTestDevice } from '../../support/test-device';
 
@@ -45,9 +46,10 @@ test('notifies when the threshold is raised to the quantity', async () => {
   expect(services.notifications.delivered).toHaveLength(1);
 });
 
-test('a copy of the database does not notify again for stock that was already low', async () => {
+test('a restored backup does not notify again for stock that was already low', async () => {
   const consumableId = await seedConsumable(services, { quantity: 4 });
-  const restored = await createTestDevice({ databaseBytes: device.connection.export() });
+  const restored = await createDeviceWithProjects();
+  await importArchive(restored, await exportArchive(device));
 
   await stepConsumableQuantity(restored.services, consumableId, -1);
   await waitForNotification();

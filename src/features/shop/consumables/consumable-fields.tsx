@@ -18,6 +18,7 @@ import { SupplierField } from '../suppliers/supplier-field';
 
 export function ConsumableFields(): ReactNode {
   const { control } = useFormContext<ConsumableDraft>();
+  const unit = useWatch({ control, name: 'unit' });
   return (
     <>
       <Card>
@@ -27,10 +28,11 @@ export function ConsumableFields(): ReactNode {
           label="Name"
           placeholder="Propane, borax, 60 grit belts…"
         />
-        <AmountFields />
+        <UnitFields unit={unit} />
       </Card>
       <Card>
-        <UnitFields />
+        {/* The key discards typed text, such as `2 kg`, that was parsed for the previous unit. */}
+        <AmountFields key={unit} unit={unit} />
       </Card>
       <ListCard>
         <SupplierField control={control} name="supplierId" />
@@ -39,9 +41,9 @@ export function ConsumableFields(): ReactNode {
   );
 }
 
-function AmountFields(): ReactNode {
+function AmountFields({ unit }: { unit: string }): ReactNode {
   const { control } = useFormContext<ConsumableDraft>();
-  const quantity = createPlainQuantity(useWatch({ control, name: 'unit' }).trim());
+  const quantity = createPlainQuantity(unit.trim());
   const amountRule = { ...CONSUMABLE_QUANTITY_RULE, quantity };
   return (
     <>
@@ -56,13 +58,13 @@ function AmountFields(): ReactNode {
         />
       </FieldRow>
       <Text variant="caption" color="textSecondary">
-        You are told once each time the quantity falls to the low mark.
+        You get one alert each time it runs low.
       </Text>
     </>
   );
 }
 
-function UnitFields(): ReactNode {
+function UnitFields({ unit }: { unit: string }): ReactNode {
   const { control, setValue } = useFormContext<ConsumableDraft>();
   const suggestedUnits = SUGGESTED_UNITS[useSettings().unitSystem];
   return (
@@ -78,9 +80,11 @@ function UnitFields(): ReactNode {
       <ChoiceInput
         label="Common units"
         isLabelHidden
-        options={Object.fromEntries(suggestedUnits.map((unit) => [unit, unit]))}
-        value={useWatch({ control, name: 'unit' })}
-        onChange={(unit) => setValue('unit', unit, { shouldDirty: true, shouldValidate: true })}
+        options={Object.fromEntries(suggestedUnits.map((suggestion) => [suggestion, suggestion]))}
+        value={unit}
+        onChange={(suggestion) =>
+          setValue('unit', suggestion, { shouldDirty: true, shouldValidate: true })
+        }
       />
     </>
   );

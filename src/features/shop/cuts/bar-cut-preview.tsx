@@ -8,9 +8,7 @@ import { applyBarCut, type BarCut } from '../../../domain/shop/bar-cut';
 import { calculateItemMassGrams, formatBarSize } from '../../../domain/shop/bar-item';
 import { getItemName, type InventoryItem } from '../../../domain/shop/inventory-item';
 import { formatCount } from '../../../domain/text';
-import { formatLength } from '../../../domain/units/format-quantity';
 import { getMassParts } from '../../../domain/units/mass';
-import type { UnitOptions } from '../../../domain/units/units';
 import { BarCutDrawing } from './bar-cut-drawing';
 
 const MISSING_FIGURE = '–';
@@ -38,16 +36,15 @@ export function BarCutPreview({ bar, cut }: { bar: InventoryItem; cut: BarCut | 
       <Text variant="small" color="textSecondary">
         {cut === null
           ? `On the rack: ${formatCount(bar.quantity, 'bar')}.`
-          : `Left on the rack: ${describeRemainingStock(bar, cut, options)}.`}
+          : `Leaves ${describeRemainingStock(bar, cut)}.`}
       </Text>
     </>
   );
 }
 
-function describeRemainingStock(bar: InventoryItem, cut: BarCut, options: UnitOptions): string {
+function describeRemainingStock(bar: InventoryItem, cut: BarCut): string {
   const { updatedBar, offcut } = applyBarCut(bar, cut);
   const barsText = formatCount(updatedBar.quantity, 'full bar');
   if (cut.remainder === null) return updatedBar.quantity === 0 ? 'nothing' : barsText;
-  const lengthText = formatLength(cut.remainder.lengthMm, options);
-  return offcut === null ? lengthText : `${barsText} and an offcut of ${lengthText}`;
+  return offcut === null ? 'one shorter bar' : `${barsText} and an offcut`;
 }

@@ -46,8 +46,6 @@ export const PATTERN_STROKES: Record<SwatchPattern, PathProps[]> = {
     {
       d: IRREGULAR_OFFSETS.map((y) => `M-4 ${y}q18 ${(y % 5) - 7} 36 -1t36 2t36 -2`).join(''),
       strokeWidth: 4,
-      strokeDasharray: '62 7 28 5',
-      strokeLinecap: 'round',
       opacity: 0.5,
     },
     { d: repeatPath(11, (x) => `M${x} 0q3 25 0 50t0 50`), strokeWidth: 0.8, opacity: 0.45 },
@@ -65,14 +63,23 @@ export const PATTERN_STROKES: Record<SwatchPattern, PathProps[]> = {
     },
   ],
   burl: [
+    { d: buildEyesPath(5), strokeWidth: 18, opacity: 0.22 },
     {
-      d: 'M-4 42C14 52 34 40 38 20S50 -6 44 -4M-4 88C22 92 28 70 44 72S68 64 68 44S84 22 104 24M50 104C48 86 58 68 78 66S98 70 104 62',
-      strokeWidth: 6,
-      opacity: 0.35,
+      d: repeatPath(
+        7,
+        (y) => `M${-4 - (y % 11)} ${y}q9 ${-8 - (y % 9)} 19 -2t17 3t22 -5t16 4t23 -3t22 2`,
+      ),
+      strokeWidth: 1.4,
+      opacity: 0.5,
     },
-    { d: buildEyesPath(11), strokeWidth: 1.2, strokeDasharray: '30 6', opacity: 0.55 },
-    { d: buildEyesPath(6), strokeWidth: 1.8, opacity: 0.65 },
-    { d: buildEyesPath(1.5), strokeWidth: 3 },
+    { d: buildEyesPath(4.5), strokeWidth: 2, strokeDasharray: '14 4', opacity: 0.6 },
+    {
+      d: buildEyesPath(9),
+      strokeWidth: 3.2,
+      strokeDasharray: '0.5 9 1.5 17',
+      strokeLinecap: 'round',
+      opacity: 0.85,
+    },
   ],
   weave: [
     {

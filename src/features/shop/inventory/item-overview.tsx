@@ -42,7 +42,7 @@ export function ItemOverview({ item }: ItemProps): ReactNode {
 function ItemHeader({ item }: ItemProps): ReactNode {
   const { options } = useFormatter();
   return (
-    <Row>
+    <Row align="flex-start">
       <ItemDrawing item={item} size={88} />
       <Column gap="xs" align="flex-start" isFlexible>
         <Text role="heading" variant="heading">

@@ -3,7 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../../components/card';
 import { IconButton } from '../../../components/icon-button';
-import { ListRow } from '../../../components/list-row';
+import { Row } from '../../../components/layout';
+import { Chevron, ListRow } from '../../../components/list-row';
 import { Section } from '../../../components/section';
 import { Text } from '../../../components/text';
 import { useFormatter } from '../../../context/use-formatter';
@@ -62,7 +63,10 @@ function MaintenanceCard({ entry }: { entry: MaintenanceEntry }): ReactNode {
         title={entry.action}
         subtitle={formatFullDate(entry.date)}
         trailing={
-          entry.costCents === null ? undefined : <Text>{formatMoney(entry.costCents)}</Text>
+          <Row gap="xs">
+            {entry.costCents !== null && <Text>{formatMoney(entry.costCents)}</Text>}
+            <Chevron />
+          </Row>
         }
         onPress={() => router.navigate(`/maintenance/${entry.id}/edit`)}
       />

@@ -116,6 +116,12 @@ describe('my results', () => {
     expect(screen.getByRole('button', { name: /Hunter/ })).toHaveTextContent(/Temper185 °C/);
   });
 
+  test('a free-text steel without records leads to the form', async () => {
+    await openRoute('/steels/own?name=Rebar');
+    await pressButton('Record a heat treatment');
+    expect(screen).toHavePathname('/heat-treatments/new');
+  });
+
   test('a free-text steel gets its own chart', async () => {
     await openWithResults('/steels', { id: null, text: '1084/15N20 & 5% nickel?' });
     await pressControl('radio', 'My steels');

@@ -47,6 +47,13 @@ test('my results', async ({ page }) => {
   await saveScreenshot(page, 'steel-own-file-test');
 });
 
+test('my results without records', async ({ page }) => {
+  await page.goto('/steels/own?name=Rebar');
+  await saveScreenshot(page, 'steel-own-no-records');
+  await page.goto('/steels/1095?fail=read');
+  await saveScreenshot(page, 'steel-read-failure');
+});
+
 test('steel comparison', async ({ page }) => {
   await page.goto('/steels/compare');
   await saveScrolledScreenshots(page, 'steel-compare', 2);

@@ -3,7 +3,6 @@ import { usePagedQuery, useServiceQuery } from '../../context/service-queries';
 import type { SteelChoice } from '../../domain/steels/steel-choice';
 import type { OwnSteel, SteelResult } from '../../domain/steels/steel-results';
 import {
-  findOwnSteel,
   getSteelResultSummary,
   listOwnSteels,
   listReachedHardnesses,
@@ -14,10 +13,6 @@ import {
 
 export function useOwnSteels(): UseQueryResult<OwnSteel[]> {
   return useServiceQuery(['ownSteels'], listOwnSteels);
-}
-
-export function useOwnSteel(name: string): UseQueryResult<OwnSteel | null> {
-  return useServiceQuery(['ownSteel', name], (services) => findOwnSteel(services, name));
 }
 
 export function useSteelResultSummary(steel: SteelChoice): UseQueryResult<SteelResultSummary> {

@@ -38,11 +38,6 @@ export function listOwnSteels({ database }: Services): Promise<OwnSteel[]> {
   return database.runTransaction(selectOwnSteels);
 }
 
-/** `name` may be any spelling of the steel. */
-export function findOwnSteel({ database }: Services, name: string): Promise<OwnSteel | null> {
-  return database.runTransaction((transaction) => selectOwnSteel(transaction, name));
-}
-
 export function getSteelResultSummary(
   { database }: Services,
   steel: SteelChoice,
@@ -101,18 +96,15 @@ async function selectOwnSteels(transaction: Transaction): Promise<OwnSteel[]> {
   return groupOwnSteels(spellings);
 }
 
-async function selectOwnSteel(transaction: Transaction, name: string): Promise<OwnSteel | null> {
-  const key = normalizeGrade(name);
-  const ownSteels = await selectOwnSteels(transaction);
-  return ownSteels.find((ownSteel) => normalizeGrade(ownSteel.name) === key) ?? null;
-}
-
+/** Matches a steel's records through `heat_treatments_by_steel`. Free text matches in any spelling. */
 async function buildSteelCondition(
   transaction: Transaction,
   steel: SteelChoice,
 ): Promise<SQL | undefined> {
-  if (steel.id !== null) return eq(steelId, steel.id);
-  const ownSteel = await selectOwnSteel(transaction, steel.text);
+  if (steel.id !== null) return and(eq(steelId, steel.id), eq(steelText, ''));
+  const key = normalizeGrade(steel.text);
+  const ownSteels = await selectOwnSteels(transaction);
+  const ownSteel = ownSteels.find(({ name }) => normalizeGrade(name) === key);
   return and(isNull(steelId), inArray(steelText, ownSteel?.spellings ?? []));
 }
 

@@ -48,8 +48,8 @@ export function TemperingPlot({
 
   return (
     <>
-      {brittleRangeC && <BrittleZone scales={scales} rangeC={brittleRangeC} />}
       <Axes scales={scales} />
+      {brittleRangeC && <BrittleZone scales={scales} rangeC={brittleRangeC} />}
       {curves.map(({ segments, color, isEstimate }) =>
         segments.map((points, index) => (
           <CurveSegment

@@ -1,9 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ListCard } from '../../../components/card';
+import { Notice } from '../../../components/banner';
+import { Button } from '../../../components/button';
+import { Card, ListCard } from '../../../components/card';
 import { ListRow } from '../../../components/list-row';
-import { QueryView } from '../../../components/query-view';
 import { Section } from '../../../components/section';
 import type { SteelResultSummary } from '../../../services/database/steel-results';
 import { ResultCard } from './result-card';
@@ -12,27 +13,31 @@ type LatestResultsProps = { steelId: string; summaryQuery: UseQueryResult<SteelR
 
 /** The newest records of a library steel. Renders nothing until it has one. */
 export function LatestResults({ steelId, summaryQuery }: LatestResultsProps): ReactNode {
-  if (summaryQuery.isPending) return null;
+  if (summaryQuery.isLoadingError) {
+    return (
+      <Card>
+        <Notice tone="danger" message="Could not read your own results for this steel." />
+        <Button label="Retry" variant="secondary" onPress={summaryQuery.refetch} />
+      </Card>
+    );
+  }
+  if (!summaryQuery.data || summaryQuery.data.recordCount === 0) return null;
+
+  const { recordCount, latestResults } = summaryQuery.data;
   return (
-    <QueryView query={summaryQuery}>
-      {({ recordCount, latestResults }) =>
-        recordCount > 0 && (
-          <Section title="My results">
-            {latestResults.map((result) => (
-              <ResultCard key={result.id} result={result} />
-            ))}
-            {recordCount > latestResults.length && (
-              <ListCard>
-                <ListRow
-                  title={`All ${recordCount} results`}
-                  subtitle="Find a recipe by the hardness it gave"
-                  onPress={() => router.navigate(`/steels/${steelId}/results`)}
-                />
-              </ListCard>
-            )}
-          </Section>
-        )
-      }
-    </QueryView>
+    <Section title="My results">
+      {latestResults.map((result) => (
+        <ResultCard key={result.id} result={result} />
+      ))}
+      {recordCount > latestResults.length && (
+        <ListCard>
+          <ListRow
+            title={`All ${recordCount} results`}
+            subtitle="Find a recipe by the hardness it gave"
+            onPress={() => router.navigate(`/steels/${steelId}/results`)}
+          />
+        </ListCard>
+      )}
+    </Section>
   );
 }

@@ -19,6 +19,7 @@ import {
 } from '../../../services/database/steel-results';
 import { TemperingCard } from '../chart/tempering-card';
 import { useReachedHardnesses, useSteelResults, useSteelResultSummary } from '../steel-queries';
+import { NoSteelResults } from './no-steel-results';
 import { ResultCard } from './result-card';
 
 /** Every record of a library or free-text steel, under the plot of its readings. */
@@ -58,6 +59,7 @@ type FilteredResultsProps = { filter: SteelResultFilter; footer?: ReactElement }
 function FilteredResults({ filter, footer }: FilteredResultsProps): ReactNode {
   const summaryQuery = useSteelResultSummary(filter.steel);
   const resultsQuery = useSteelResults(filter);
+  if (summaryQuery.data?.recordCount === 0) return <NoSteelResults steel={filter.steel} />;
   return (
     <QueryView query={summaryQuery}>
       {(summary) => (

@@ -1,10 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RecordLoader } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { createLibraryChoice } from '../../../domain/steels/steel-choice';
 import { RouteSteelLoader } from '../route-steel-loader';
-import { useOwnSteel } from '../steel-queries';
 import { UnknownSteelLink } from '../unknown-steel-link';
 import { ResultList } from './result-list';
 
@@ -23,12 +21,8 @@ export function LibraryResultsScreen(): ReactNode {
 export function OwnSteelScreen(): ReactNode {
   const { name = '' } = useLocalSearchParams<{ name?: string }>();
   return (
-    <RecordLoader query={useOwnSteel(name)} noun="steel">
-      {(ownSteel) => (
-        <Screen title={ownSteel.name} isScrollable={false}>
-          <ResultList steel={{ id: null, text: name }} footer={<UnknownSteelLink />} />
-        </Screen>
-      )}
-    </RecordLoader>
+    <Screen title={name} isScrollable={false}>
+      <ResultList steel={{ id: null, text: name }} footer={<UnknownSteelLink />} />
+    </Screen>
   );
 }

@@ -174,7 +174,9 @@ test('a bar above the tabs counts down and leads back to the run', async () => {
   await seedHoldingRun(services, [projectId]);
   await renderApp(services);
   await advanceClock(4);
-  await pressButton(/Austenitize · Hunter.*6:00/);
+  expect(screen.getByRole('button', { name: /Austenitize · Hunter/ })).toHaveTextContent(/6:00/);
+
+  await pressButton(/Austenitize · Hunter/);
   expect(screen.getByText('Ends at 10:10')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,5 @@
 import { getSteelName, type SteelChoice } from '../steels/steel-choice';
-import { splitSearchTerms } from '../text';
+import { normalizeGrade } from '../steels/steel-library';
 
 export function hasSteel(choice: SteelChoice): boolean {
   return getSteelName(choice) !== '';
@@ -8,7 +8,7 @@ export function hasSteel(choice: SteelChoice): boolean {
 /** Free text matches whatever its case, accents and spacing: `Leaf-spring` is `leaf spring`. */
 export function isSameSteel(first: SteelChoice, second: SteelChoice): boolean {
   if (first.id !== null || second.id !== null) return first.id === second.id;
-  return splitSearchTerms(first.text).join('') === splitSearchTerms(second.text).join('');
+  return normalizeGrade(first.text) === normalizeGrade(second.text);
 }
 
 /** True when both choices name a steel, and not the same one. */

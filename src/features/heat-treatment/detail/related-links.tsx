@@ -25,7 +25,7 @@ export function NextStepLinks({ heatTreatment }: { heatTreatment: HeatTreatment 
         <LinkCard
           icon={Wrench}
           title="Find out why it is soft"
-          subtitle="Likely causes, and how to put each right"
+          subtitle="Likely causes and their fixes"
           href="/troubleshooting/file-bites"
         />
       )}

@@ -22,7 +22,7 @@ import {
   type StepDraft,
 } from '../../../domain/heat-treatment/step-drafts';
 import { getSteelName } from '../../../domain/steels/steel-choice';
-import { getOwnSchedules } from '../../../services/database/own-schedules';
+import { getOwnSchedules } from '../../../services/own-schedules';
 import { ScheduleOptionList } from './schedule-option-list';
 
 const REPLACE_CONFIRMATION = {

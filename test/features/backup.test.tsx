@@ -165,6 +165,12 @@ describe('erase', () => {
     expect(screen.getByText(/deletes 1 piece, 1 photo and every other record/)).toBeOnTheScreen();
   });
 
+  test('warns that the journal from before an import goes too', async () => {
+    await importArchive(device, await exportArchive(device));
+    await renderApp(device.services, '/settings/erase');
+    expect(screen.getByText(/so is the journal from before your last import/)).toBeOnTheScreen();
+  });
+
   test('Cancel keeps the journal', async () => {
     await renderApp(device.services, '/settings/erase');
     await pressButton('Erase all');
@@ -180,5 +186,25 @@ describe('erase', () => {
     await pressButton('Erase all');
     await pressButton('Erase everything');
     expect(useProjectFilter.getState()).toEqual(useProjectFilter.getInitialState());
+  });
+});
+
+describe('reminder', () => {
+  beforeEach(async () => {
+    device.currentTime += 30 * DAY_MS;
+    await renderApp(device.services);
+  });
+
+  test('leads to an export, which ends it', async () => {
+    await pressButton(/Back up your journal/);
+    await pressButton('Export a backup');
+    await pressButton('Yes, I saved it');
+    await pressButton('Back');
+    expect(screen.queryByText('Back up your journal')).toBeNull();
+  });
+
+  test('can be dismissed', async () => {
+    await pressButton('Remind me in 30 days');
+    expect(screen.queryByText('Back up your journal')).toBeNull();
   });
 });

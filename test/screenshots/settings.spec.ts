@@ -1,4 +1,5 @@
-import { pressButton, pressControl, test } from '../support/browser';
+import { addDays } from 'date-fns/addDays';
+import { fillFields, pressButton, pressControl, test } from '../support/browser';
 import { chooseBackupFile, downloadBackup } from '../support/browser-backups';
 import { saveScreenshot, scrollDown } from '../support/screenshots';
 
@@ -17,6 +18,17 @@ for (const [suffix, viewport] of Object.entries({
       await saveScreenshot(page, `settings-notifications-denied${suffix}`);
       await pressButton(page, /About Pritchel/);
       await saveScreenshot(page, `settings-about${suffix}`);
+    });
+
+    test('reminder', async ({ page }) => {
+      await page.goto('/projects/new');
+      await fillFields(page, { Name: 'Hunter' });
+      await pressButton(page, 'Save piece');
+      await page.getByText('Drawing out').waitFor();
+      await page.clock.setSystemTime(addDays(Date.now(), 30));
+      await page.goto('/');
+      await page.getByText('Back up your journal').waitFor();
+      await saveScreenshot(page, `backup-reminder${suffix}`);
     });
 
     test('export, erase, import and undo', async ({ page }) => {

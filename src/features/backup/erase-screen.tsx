@@ -4,6 +4,7 @@ import type { Confirmation } from '../../components/dialogs/dialog-content';
 import { EMPTY_RECORD_COUNTS, type RecordCounts } from '../../domain/backup/record-counts';
 import { formatCount } from '../../domain/text';
 import { eraseAll } from '../../services/backup/erase-all';
+import { useUndoableImport } from './backup-queries';
 import { DiscardReviewScreen } from './discard-review-screen';
 import { ProgressScreen } from './progress-screen';
 import { ReplacementResultScreen } from './replacement-result-screen';
@@ -18,6 +19,7 @@ function getEraseConfirmation({ projects, photos }: RecordCounts): Confirmation 
 }
 
 export function EraseScreen(): ReactNode {
+  const { data: undoableImport } = useUndoableImport();
   const { progress, result, failureMessage, startReplacement, cancelTask } =
     useReplacement(eraseAll);
   if (progress) return <ProgressScreen progress={progress} onCancel={cancelTask} />;
@@ -38,8 +40,9 @@ export function EraseScreen(): ReactNode {
         icon: Trash,
         color: 'danger',
         title: 'Start with an empty journal',
-        message:
-          'Every record, photo and setting on this phone is deleted. Only a backup can bring them back.',
+        message: undoableImport
+          ? 'Every record, photo and setting is deleted, and so is the journal from before your last import.'
+          : 'Every record, photo and setting on this phone is deleted. Only a backup can bring them back.',
       }}
       nextCounts={EMPTY_RECORD_COUNTS}
       getConfirmation={getEraseConfirmation}

@@ -40,9 +40,20 @@ export type BackupTable = {
   columnSchemas?: Record<string, z.ZodType>;
 };
 
+/** Far above what a form allows. A screen expands each cycle into a row. */
+const MAX_CYCLE_COUNT = 100;
+
 const dimensions = createDimensionsSchema(LENGTH_RULE);
 const thicknessMm = createNumberSchema(LENGTH_RULE);
-const steps = z.array(heatTreatmentStepSchema);
+const steps = z.array(
+  heatTreatmentStepSchema.refine(
+    (step) => step.type === 'quench' || step.cycleCount <= MAX_CYCLE_COUNT,
+  ),
+);
+/** A run is stored only while it has a pending step. */
+const runSteps = z
+  .array(runStepSchema)
+  .refine((list) => list.some(({ endedAt }) => endedAt === null));
 const readings = z.array(hardnessReadingSchema);
 const bestScore = z.int().min(0).max(MAX_SCORE);
 const { behaviours } = forgingSessionFieldsSchema.shape;
@@ -65,7 +76,7 @@ export const BACKUP_TABLES: BackupTable[] = [
     columnSchemas: { thicknessMm, steps, readings },
   },
   { table: recipes, category: 'recipes', columnSchemas: { steps } },
-  { table: runs, columnSchemas: { steps: z.array(runStepSchema) } },
+  { table: runs, columnSchemas: { steps: runSteps } },
   { table: runItems, columnSchemas: { thicknessMm } },
   { table: estimateLines },
   { table: estimateTaxes },

@@ -44,6 +44,7 @@ export async function openBackup(
     // The version comes first, because a later format may verify its files in another way.
     assertSupportedVersion(documentJson);
     const files = await readManifest(services, pathPrefix);
+    await revertReformatting(services, pathPrefix, files, documentJson);
     await processFiles(files, task, 'hashing', (file) => verifyFile(services, pathPrefix, file));
     return {
       document: parseBackupDocument(documentJson),
@@ -102,6 +103,21 @@ async function readJsonFile(
   return convertFailure(
     services.fileStorage.readText(`${pathPrefix}${fileName}`).then((text) => JSON.parse(text)),
     { reason: 'file_unreadable', fileName },
+  );
+}
+
+/** An editor that indents backup.json or appends a newline changes no value, so it must not fail the checksum. */
+async function revertReformatting(
+  services: Services,
+  pathPrefix: StoragePath,
+  files: ManifestFile[],
+  documentJson: unknown,
+): Promise<void> {
+  const { md5 } = await getRequiredDigest(services, pathPrefix, DOCUMENT_FILE_NAME);
+  if (files.some((file) => file.md5 === md5)) return;
+  await services.fileStorage.writeText(
+    `${pathPrefix}${DOCUMENT_FILE_NAME}`,
+    JSON.stringify(documentJson),
   );
 }
 

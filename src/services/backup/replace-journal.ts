@@ -56,7 +56,9 @@ async function replacePreferences(
   values: Journal['preferences'],
 ): Promise<void> {
   const { preferences } = services;
-  for (const key of await preferences.getAllKeys()) await preferences.removeItem(key);
+  for (const key of await preferences.getAllKeys()) {
+    if (!(key in values)) await preferences.removeItem(key);
+  }
   for (const preference of BACKUP_PREFERENCES) {
     await writePreference(preferences, preference, values[preference.key] ?? null);
   }

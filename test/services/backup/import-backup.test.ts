@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { findProject } from '../../../src/services/database/projects';
 import { saveFuelRate } from '../../../src/services/fuel-rate';
 import { setNotificationEnabled } from '../../../src/services/notification-settings';
@@ -7,6 +7,7 @@ import { recordTipView } from '../../../src/services/tip-state';
 import {
   createDeviceWithProjects,
   createTaskAbortedAt,
+  editArchive,
   editDocument,
   exportArchive,
   importArchive,
@@ -28,7 +29,7 @@ async function getNextSerialNumber({ services }) {
 
 test('rows, photos and preferences arrive unchanged under another document directory', async () => {
   await updateSettings(source.services, { unitSystem: 'imperial', currencySymbol: 'kr' });
-  await recordTipView(source.services);
+  await recordTipView(source.services, '2027-01-15');
   target.containerUri = 'file:///container-b';
 
   await importArchive(target, await exportArchive(source));
@@ -51,6 +52,15 @@ test('a backup that macOS re-zipped inside a directory imports', async () => {
   const archive = zipSync({
     'My backup (1)': { ...unzipSync(await exportArchive(source)), '.DS_Store': strToU8('Bud1') },
     __MACOSX: { 'My backup (1)': { '._backup.json': strToU8('Mac OS X') } },
+  });
+  await importArchive(target, archive);
+  expect(await readJournal(target)).toEqual(await readJournal(source));
+});
+
+test('a backup.json that an editor indented and saved with CRLF imports', async () => {
+  const archive = editArchive(await exportArchive(source), (files) => {
+    const indented = JSON.stringify(JSON.parse(strFromU8(files['backup.json'])), null, 2);
+    files['backup.json'] = strToU8(`${indented}\n`.replaceAll('\n', '\r\n'));
   });
   await importArchive(target, archive);
   expect(await readJournal(target)).toEqual(await readJournal(source));

@@ -5,6 +5,7 @@ import {
   editDocument,
   exportArchive,
   importArchive,
+  readFixture,
   readJournal,
 } from '../../support/backups';
 import { createJpegBytes } from '../../support/test-device';
@@ -146,6 +147,18 @@ test.each([
 ])('a document with %s is refused', (_, edit, reason, location) =>
   expectRefusal(editDocument(archive, edit), { reason, location }),
 );
+
+test('a step with a billion cycles is refused', () =>
+  expectRefusal(
+    editDocument(archive, ({ tables }) => (tables.heat_treatments[0].steps[0].cycleCount = 1e9)),
+    { reason: 'invalid_value', location: 'tables.heat_treatments.0.steps.0' },
+  ));
+
+test('a run with no pending step is refused', () =>
+  expectRefusal(
+    editDocument(readFixture('backup.zip'), ({ tables }) => (tables.runs[0].steps[0].endedAt = 1)),
+    { reason: 'invalid_value', location: 'tables.runs.0.steps' },
+  ));
 
 describe('before extraction', () => {
   const createEntry = (name, sizeBytes = 1, isEncrypted = false) => ({

@@ -75,7 +75,7 @@ describe('undoImport', () => {
 
 describe('eraseAll', () => {
   test('leaves the rows and preferences of a first launch', async () => {
-    await recordTipView(device.services);
+    await recordTipView(device.services, '2027-01-15');
     await updateSettings(device.services, { currencySymbol: 'kr' });
     await eraseAll(device.services);
     expect(await readJournal(device)).toEqual(await readJournal(await createDeviceWithProjects()));

@@ -20,7 +20,7 @@ beforeEach(async () => {
   oldDevice = await createDeviceWithProjects('Poker');
   const source = await createDeviceWithProjects('Hunter', 'Hatchet');
   await updateSettings(source.services, { unitSystem: 'imperial' });
-  await recordTipView(source.services);
+  await recordTipView(source.services, '2027-01-15');
   archive = await exportArchive(source);
 });
 

@@ -84,7 +84,7 @@ test('an imperial cut length also gives the nearest sixteenth', async () => {
     'Add for loss': '0',
   });
 
-  expect(screen.getByLabelText('Length to cut, about 7 3/16 in: 7.16 in')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Length to cut, about 7-3/16 in: 7.16 in')).toBeOnTheScreen();
 });
 
 test('bar spacing reads metres and shows a decimal comma', async () => {

@@ -43,5 +43,5 @@ test('the chosen units survive a restart', async () => {
 
   await renderApp(services, `/projects/${projectId}`);
 
-  expect(screen.getByText('No. 1 · 1084 · 8 × 1 1/2 × 3/16 in')).toBeOnTheScreen();
+  expect(screen.getByText('No. 1 · 1084 · 8 × 1-1/2 × 3/16 in')).toBeOnTheScreen();
 });

@@ -13,5 +13,10 @@ export function formatContentText(text: string, options: UnitOptions): string {
     .replace(/\{(-?\d+)C\}/g, (_, temperatureC) =>
       formatReferenceTemperature(Number(temperatureC), options),
     )
-    .replace(/\{([^{|}]+)\|([^{|}]+)\}/g, options.unitSystem === 'metric' ? '$1' : '$2');
+    .replace(/\{([^{|}]+)\|([^{|}]+)\}/g, (_, metricText: string, imperialText: string) =>
+      (options.unitSystem === 'metric' ? metricText : imperialText).replace(
+        /\.(?=\d)/g,
+        options.decimalSeparator,
+      ),
+    );
 }

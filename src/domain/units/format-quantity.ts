@@ -52,7 +52,8 @@ function formatInchFraction(inches: number): string | null {
   }
   const wholeInches = Math.floor(partCount / FINEST_INCH_DENOMINATOR);
   const fraction = `${numerator}/${denominator}`;
-  return wholeInches === 0 ? fraction : `${wholeInches} ${fraction}`;
+  // At arm's length, `1 1/4` reads as `11/4`.
+  return wholeInches === 0 ? fraction : `${wholeInches}-${fraction}`;
 }
 
 export function formatLength(lengthMm: number, options: UnitOptions): string {

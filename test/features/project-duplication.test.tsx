@@ -1,3 +1,4 @@
+import { findEstimateTax, setEstimateTax } from '../../src/services/database/client-details';
 import { duplicateProject } from '../../src/services/database/project-duplication';
 import { listProjects } from '../../src/services/database/project-list';
 import { addStage, listStages, setStageCompleted } from '../../src/services/database/stages';
@@ -28,4 +29,16 @@ test('a copy has the edited stage list, unticked', async () => {
 
   const { items } = await listProjects(services, { status: null, query: 'No. 2' }, 0);
   expect(items).toMatchObject([{ status: 'planned', stageCount: 10, completedStageCount: 0 }]);
+});
+
+test('a copy has the tax of the original', async () => {
+  const { services } = await createTestDevice();
+  const projectId = await seedProject(services);
+  const tax = { name: 'VAT', ratePercent: 19 };
+  await setEstimateTax(services, projectId, tax);
+
+  await duplicateProject(services, projectId, 1);
+
+  const { items } = await listProjects(services, { status: null, query: 'No. 2' }, 0);
+  expect(await findEstimateTax(services, items[0].id)).toEqual(tax);
 });

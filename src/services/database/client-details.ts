@@ -11,13 +11,18 @@ import { estimateTaxes } from './schema/commissions';
 import { projects } from './schema/projects';
 
 export function findEstimateTax({ database }: Services, projectId: string): Promise<Tax | null> {
-  return database.runTransaction(async (transaction) => {
-    const [tax] = await transaction
-      .select({ name: estimateTaxes.name, ratePercent: estimateTaxes.ratePercent })
-      .from(estimateTaxes)
-      .where(eq(estimateTaxes.projectId, projectId));
-    return tax ?? null;
-  });
+  return database.runTransaction((transaction) => selectEstimateTax(transaction, projectId));
+}
+
+export async function selectEstimateTax(
+  transaction: Transaction,
+  projectId: string,
+): Promise<Tax | null> {
+  const [tax] = await transaction
+    .select({ name: estimateTaxes.name, ratePercent: estimateTaxes.ratePercent })
+    .from(estimateTaxes)
+    .where(eq(estimateTaxes.projectId, projectId));
+  return tax ?? null;
 }
 
 export function setEstimateTax(services: Services, projectId: string, tax: Tax): Promise<void> {
@@ -46,7 +51,7 @@ export function updateClientDetails(
   });
 }
 
-async function replaceEstimateTax(
+export async function replaceEstimateTax(
   transaction: Transaction,
   projectId: string,
   tax: Tax | null,

@@ -2,17 +2,18 @@ import Bell from 'lucide-react-native/icons/bell';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Package from 'lucide-react-native/icons/package';
-import { type ReactNode, useEffect } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/banner';
 import { ListCard } from '../../components/card';
 import { useReportedMutation } from '../../components/dialogs/use-reported-mutation';
 import { ActionRow } from '../../components/list-row';
 import { Section } from '../../components/section';
 import { SPACING } from '../../components/theme';
-import { useServiceQuery } from '../../context/service-queries';
 import { useServices } from '../../context/services-context';
 import { useSettings } from '../../context/settings-context';
+import { useForegroundEffect } from '../../context/use-foreground-effect';
+import { useNotificationPermission } from '../../context/use-notification-permission';
 import type { NotificationPermission } from '../../services/interfaces/notifications';
 import {
   DAILY_TIP_HOUR,
@@ -24,7 +25,9 @@ import { SwitchRow } from './switch-row';
 
 export function NotificationsSection(): ReactNode {
   const { shouldNotifyLowStock, shouldNotifyDailyTip } = useSettings();
-  const permission = useNotificationPermission();
+  const { data: permission } = useNotificationPermission();
+  // The tip is scheduled once the user returns from allowing notifications.
+  useForegroundEffect(useReportedMutation(syncDailyTipNotification));
   const setEnabled = useReportedMutation(setNotificationEnabled);
   const requestPermission = useReportedMutation(requestNotificationPermission);
   const isAnyEnabled = shouldNotifyLowStock || shouldNotifyDailyTip;
@@ -66,20 +69,6 @@ function DeniedNotice(): ReactNode {
       <ActionRow label="Open phone settings" icon={ExternalLink} onPress={openSystemSettings} />
     </View>
   );
-}
-
-/** Follows a change that the user makes in the system settings and then returns from. */
-function useNotificationPermission(): NotificationPermission | undefined {
-  const syncAndRefetch = useReportedMutation(syncDailyTipNotification);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void syncAndRefetch();
-    });
-    return () => subscription.remove();
-  }, [syncAndRefetch]);
-  return useServiceQuery(['notificationPermission'], ({ notifications }) =>
-    notifications.getPermission(),
-  ).data;
 }
 
 const styles = StyleSheet.create({ notice: { paddingTop: SPACING.md } });

@@ -7,7 +7,6 @@ import { useFonts } from 'expo-font';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useServiceQuery } from '../../context/service-queries';
 import { useServices } from '../../context/services-context';
 import { SettingsContext } from '../../context/settings-context';
 import { TodayProvider } from '../../context/today-context';
@@ -26,14 +25,19 @@ const FONTS = {
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [hasFonts, fontError] = useFonts(FONTS);
-  const settingsQuery = useServiceQuery(['settings'], getSettings);
   const startupQuery = useQuery({
     queryKey: ['startup'],
     queryFn: () => startApp(services).then(() => true),
     // Exempts start-up from the refetch that follows every mutation.
     staleTime: 'static',
   });
-  const isLoading = (!hasFonts && !fontError) || startupQuery.isPending || settingsQuery.isPending;
+  const settingsQuery = useQuery({
+    queryKey: ['settings'],
+    queryFn: () => getSettings(services),
+    // Start-up may finish an interrupted import, which replaces the settings.
+    enabled: startupQuery.isSuccess,
+  });
+  const isLoading = (!hasFonts && !fontError) || (settingsQuery.isPending && !startupQuery.isError);
 
   useEffect(() => {
     if (!isLoading) services.hideSplashScreen();

@@ -24,6 +24,9 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
       fontWeight: 'normal',
       fontSize: 12,
       lineHeight: 16,
+      // Cancels the item's padding, which would truncate "Heat Treat" at 320 points.
+      marginHorizontal: -5,
+      maxWidth: 120,
     },
   };
 }

@@ -7,6 +7,7 @@ import { RADII } from '../../../components/theme';
 import { useServiceQuery } from '../../../context/service-queries';
 import { useServices } from '../../../context/services-context';
 import { useCurrentTime } from '../../../context/use-current-time';
+import { useForegroundEffect } from '../../../context/use-foreground-effect';
 import { getHoldTimer } from '../../../domain/heat-treatment/hold-timer';
 import {
   getCurrentStep,
@@ -20,7 +21,6 @@ import { joinDetails } from '../../../domain/text';
 import { listRuns } from '../../../services/database/runs';
 import { syncRunNotifications } from '../../../services/run-notifications';
 import { STEP_ICONS } from '../step-icons';
-import { useForegroundEffect } from './use-foreground-effect';
 import { useHoldAlert } from './use-hold-alert';
 
 type ActiveRunBarsProps = {

@@ -5,17 +5,13 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '../../../components/banner';
 import { Card } from '../../../components/card';
 import { ActionRow } from '../../../components/list-row';
-import { useServiceQuery } from '../../../context/service-queries';
 import { useServices } from '../../../context/services-context';
-import { useForegroundEffect } from './use-foreground-effect';
+import { useNotificationPermission } from '../../../context/use-notification-permission';
 
 /** Says how to get timely alerts, where the phone's settings would withhold or delay them. */
 export function AlertSettingsCard(): ReactNode {
   const { notifications, openSystemSettings } = useServices();
-  const { data: permission, refetch } = useServiceQuery(['timerPermission'], () =>
-    notifications.getPermission(),
-  );
-  useForegroundEffect(refetch);
+  const { data: permission } = useNotificationPermission();
 
   if (permission === undefined) return null;
   if (permission !== 'granted') {

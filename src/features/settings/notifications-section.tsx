@@ -14,7 +14,6 @@ import { useServices } from '../../context/services-context';
 import { useSettings } from '../../context/settings-context';
 import { useForegroundEffect } from '../../context/use-foreground-effect';
 import { useNotificationPermission } from '../../context/use-notification-permission';
-import type { NotificationPermission } from '../../services/interfaces/notifications';
 import {
   DAILY_TIP_HOUR,
   requestNotificationPermission,

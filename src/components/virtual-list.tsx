@@ -23,7 +23,6 @@ export function VirtualList<Item>({ pagedQuery, ...listProps }: VirtualListProps
   }
   return (
     <ItemCountContext value={itemCountRef}>
-      {' '}
       <FlashList
         CellRendererComponent={Cell}
         ItemSeparatorComponent={Gap}

@@ -2,7 +2,7 @@ import { and, eq, lt } from 'drizzle-orm';
 import { getLibrarySchedule } from '../../src/domain/heat-treatment/library-schedule';
 import { getLocalDate } from '../../src/domain/local-date';
 import { EMPTY_PROJECT_INPUT, type ProjectType } from '../../src/domain/projects/project';
-import { STEELS } from '../../src/domain/steels/steel-library';
+import { getSteel, STEELS } from '../../src/domain/steels/steel-library';
 import type { Transaction } from '../../src/services/database/database';
 import { recordProjectActivity } from '../../src/services/database/project-activity';
 import { insertProject } from '../../src/services/database/projects';
@@ -32,13 +32,20 @@ const PIECES: [string, ProjectType][] = [
 ];
 const CLIENTS = ['', 'Harbour Bistro', '', 'Spring market', 'Café Zoë'];
 const HARDENABLE_STEELS = STEELS.filter((steel) => steel.hardening !== null);
+/** A third of the projects use it. */
+const USUAL_STEEL = getSteel('1084');
+/** A tenth of the projects use one of them. */
+const OWN_STEEL_NAMES = ['Leaf spring', 'Old file', 'Farrier’s rasp', 'Saw blade'];
 
-/** Writes projects with 10 sessions, 2 heat treatments and 5 photo rows each. The photos have no files. */
+/**
+ * Writes projects with 10 sessions, 2 heat treatments and 5 photo rows each. The photos have no
+ * files. Index 0 is the newest, so the first page holds the same work at any `projectCount`.
+ */
 export function seedGeneratedProjects(services: Services, projectCount: number): Promise<void> {
   const currentTime = services.getCurrentTime();
   return services.database.runTransaction(async (transaction) => {
-    for (let index = 0; index < projectCount; index += 1) {
-      const createdAt = currentTime - (projectCount - index) * PROJECT_INTERVAL_MS;
+    for (let index = projectCount - 1; index >= 0; index -= 1) {
+      const createdAt = currentTime - (index + 1) * PROJECT_INTERVAL_MS;
       await insertGeneratedProject(
         transaction,
         { ...services, getCurrentTime: () => createdAt },
@@ -55,13 +62,17 @@ async function insertGeneratedProject(
 ): Promise<void> {
   const createdAt = services.getCurrentTime();
   const date = getLocalDate(createdAt);
-  const steel = getCyclicItem(HARDENABLE_STEELS, index * 3);
+  const steel = index % 3 === 0 ? USUAL_STEEL : getCyclicItem(HARDENABLE_STEELS, index);
+  const steelChoice =
+    index % 10 === 9
+      ? { id: null, text: getCyclicItem(OWN_STEEL_NAMES, Math.floor(index / 10)) }
+      : { id: steel.id, text: '' };
   const [noun, type] = getCyclicItem(PIECES, index);
   const projectId = await insertProject(transaction, services, {
     ...EMPTY_PROJECT_INPUT,
     name: `${getCyclicItem(STYLES, index)} ${noun}`,
     type,
-    steel: { id: steel.id, text: '' },
+    steel: steelChoice,
     clientName: getCyclicItem(CLIENTS, index),
     stock: createSize(150, 28, 7),
     target: createSize(205, 38, 4),
@@ -92,8 +103,8 @@ async function insertGeneratedProject(
   );
   await transaction.insert(heatTreatments).values(
     createRows(HEAT_TREATMENT_COUNT, (rowIndex) => ({
-      steelId: steel.id,
-      steelText: '',
+      steelId: steelChoice.id,
+      steelText: steelChoice.text,
       thicknessMm: 4,
       steps: getLibrarySchedule(steel, 'metric'),
       readings: [

@@ -50,7 +50,7 @@ export function calculateScroll(input: ScrollInput): Calculation<ScrollInput, Sc
     };
   }
 
-  const curl = sampleUnitSpiral(input, innerRatio).map(({ x, y }) => ({
+  const curl = sampleUnitSpiral(input, innerRatio, turnCount).map(({ x, y }) => ({
     x: x * outerRadiusMm,
     y: y * outerRadiusMm,
   }));
@@ -71,14 +71,19 @@ function getUnitRadius({ spiral }: ScrollInput, innerRatio: number, progress: nu
     : innerRatio + (1 - innerRatio) * progress;
 }
 
-/** Samples the spiral with its outer end at the origin, heading along +x. */
-function sampleUnitSpiral(input: ScrollInput, innerRatio: number): Point[] {
+/** Samples the outermost `sampledTurnCount` turns, with the outer end at the origin, heading along +x. */
+function sampleUnitSpiral(
+  input: ScrollInput,
+  innerRatio: number,
+  sampledTurnCount: number,
+): Point[] {
   const sweepRadians = 2 * Math.PI * input.turnCount;
   const outerGrowth = input.spiral === 'logarithmic' ? -Math.log(innerRatio) : 1 - innerRatio;
   const pitchRadians = Math.atan(outerGrowth / sweepRadians);
-  const segmentCount = Math.ceil(input.turnCount * SAMPLES_PER_TURN);
+  const segmentCount = Math.ceil(sampledTurnCount * SAMPLES_PER_TURN);
+  const sampledFraction = sampledTurnCount / input.turnCount;
   return Array.from({ length: segmentCount + 1 }, (_, index) => {
-    const progress = index / segmentCount;
+    const progress = 1 - sampledFraction * (1 - index / segmentCount);
     const radius = getUnitRadius(input, innerRatio, progress);
     const angleRadians = pitchRadians - sweepRadians * (1 - progress);
     return {
@@ -90,9 +95,9 @@ function sampleUnitSpiral(input: ScrollInput, innerRatio: number): Point[] {
 
 /** The outer radius at which the spiral is `heightMm` tall. */
 function getOuterRadiusMm(input: ScrollInput, innerRatio: number): number {
-  return (
-    (input.heightMm - input.barThicknessMm) / getBounds(sampleUnitSpiral(input, innerRatio)).height
-  );
+  // The outermost turn encloses the others, so it alone sets the height.
+  const unitHeight = getBounds(sampleUnitSpiral(input, innerRatio, 1)).height;
+  return (input.heightMm - input.barThicknessMm) / unitHeight;
 }
 
 /** Finds by bisection the inner radius, over the outer one, that gives the eye its diameter. */

@@ -5,6 +5,8 @@ import { normalizeSearchText, splitSearchTerms } from '../text';
 import type { ProjectSummary } from './project';
 
 const MAX_FUZZY_MATCH_COUNT = 20;
+/** Bounds the work of a fuzzy search when a long text is pasted. */
+const MAX_FUZZY_PATTERN_LENGTH = 64;
 const SERIAL_NUMBER_QUERY = /^(?:#|n[or]\.?)\s*(\d+)$/;
 
 export type ProjectQuery = { serialNumber: number } | { terms: string[] };
@@ -31,6 +33,13 @@ export function isFuzzySearchable(query: string): boolean {
   return query.trim() !== '' && !/\d/.test(query);
 }
 
+/** Returns each pair of adjacent characters. A misspelling keeps most of the intended pairs. */
+export function listQueryBigrams(query: string): string[] {
+  // The spaces give the first and last letters a pair of their own, which short words need.
+  const characters = [...` ${getFuzzyPattern(query)} `];
+  return characters.slice(1).map((character, index) => `${characters[index]}${character}`);
+}
+
 export function findSimilarProjectIds(
   candidates: { id: string; searchText: string }[],
   query: string,
@@ -41,6 +50,10 @@ export function findSimilarProjectIds(
     ignoreLocation: true,
   });
   return index
-    .search(normalizeSearchText(query).trim(), { limit: MAX_FUZZY_MATCH_COUNT })
+    .search(getFuzzyPattern(query), { limit: MAX_FUZZY_MATCH_COUNT })
     .map(({ item }) => item.id);
+}
+
+function getFuzzyPattern(query: string): string {
+  return normalizeSearchText(query).trim().slice(0, MAX_FUZZY_PATTERN_LENGTH);
 }

@@ -1,7 +1,11 @@
 import { and, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 import type { ProjectSummary } from '../../domain/projects/project';
-import { findSimilarProjectIds, parseProjectQuery } from '../../domain/projects/project-search';
+import {
+  findSimilarProjectIds,
+  listQueryBigrams,
+  parseProjectQuery,
+} from '../../domain/projects/project-search';
 import type { ProjectStatus } from '../../domain/projects/project-status';
 import type { Services } from '../services';
 import { createPage, type Page, PAGE_SIZE } from './paging';
@@ -11,6 +15,8 @@ import { containsAllTerms } from './text-search';
 
 export type ProjectFilter = { status: ProjectStatus | null; query: string };
 export type ProjectCounts = Partial<Record<ProjectStatus, number>> & { total: number };
+
+const MAX_FUZZY_CANDIDATE_COUNT = 100;
 
 const subquery = new QueryBuilder();
 const isProjectStage = eq(stages.projectId, projects.id);
@@ -59,7 +65,10 @@ export function listProjects(
   });
 }
 
-/** Fuzzy search. It reads every project, so call it only when listProjects finds nothing. */
+/**
+ * Fuzzy search, for when listProjects finds nothing. Edit distance is too slow for every project,
+ * so SQLite first selects those that share the most bigrams with the query.
+ */
 export function listSimilarProjects(
   { database }: Services,
   filter: ProjectFilter,
@@ -68,7 +77,9 @@ export function listSimilarProjects(
     const candidates = await transaction
       .select({ id: projects.id, searchText: projects.searchText })
       .from(projects)
-      .where(buildStatusCondition(filter.status));
+      .where(buildStatusCondition(filter.status))
+      .orderBy(desc(countSharedBigrams(filter.query)), desc(projects.updatedAt))
+      .limit(MAX_FUZZY_CANDIDATE_COUNT);
     const rankedIds = findSimilarProjectIds(candidates, filter.query);
     const summaries = await transaction
       .select(PROJECT_SUMMARY_COLUMNS)
@@ -92,6 +103,11 @@ export function countProjectsByStatus({ database }: Services): Promise<ProjectCo
       ...Object.fromEntries(rows.map(({ status, projectCount }) => [status, projectCount])),
     };
   });
+}
+
+function countSharedBigrams(queryText: string): SQL {
+  const bigramsJson = JSON.stringify(listQueryBigrams(queryText));
+  return sql`(select count(*) from json_each(${bigramsJson}) where instr(' ' || ${projects.searchText}, value) > 0)`;
 }
 
 function buildStatusCondition(status: ProjectStatus | null): SQL | undefined {

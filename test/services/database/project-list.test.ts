@@ -1,6 +1,6 @@
 import { seedGeneratedProjects } from '../../../dev/sample/generated-projects';
 import { listHeatTreatmentGroups } from '../../../src/services/database/heat-treatment-list';
-import { listProjects } from '../../../src/services/database/project-list';
+import { listProjects, listSimilarProjects } from '../../../src/services/database/project-list';
 import { seedHeatTreatment, seedProject } from '../../support/journal-fixtures';
 import { createTestDevice } from '../../support/test-device';
 
@@ -26,6 +26,20 @@ test.each([
 
   expect(items.map(({ name }) => name)).toEqual(expectedNames);
 });
+
+test.each(['tomahwak', 'pipetomahawk', 'pipe tomohawk'])(
+  'the misspelling %s finds the oldest of 151 projects',
+  async (query) => {
+    const device = await createTestDevice();
+    await seedProject(device.services, { name: 'Pipe tomahawk' });
+    device.currentTime += 1;
+    for (let index = 0; index < 150; index += 1) await seedProject(device.services);
+
+    const matches = await listSimilarProjects(device.services, { status: null, query });
+
+    expect(matches.map(({ name }) => name)).toEqual(['Pipe tomahawk']);
+  },
+);
 
 test('consecutive pages hold every project once', async () => {
   const { services } = await createTestDevice();

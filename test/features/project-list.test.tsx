@@ -33,6 +33,21 @@ describe('with two projects', () => {
   });
 });
 
+test('shows the first page while the filter counts are loading', async () => {
+  const device = await createTestDevice();
+  await seedProject(device.services, { name: 'Santoku' });
+  const { executeSql } = device;
+  device.executeSql = (sql, parameters) =>
+    sql.includes('group by "projects"."status"')
+      ? new Promise(() => {})
+      : executeSql(sql, parameters);
+
+  await renderApp(device.services);
+
+  expect(screen.getByText('Santoku')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'All' })).toBeOnTheScreen();
+});
+
 test('mounts only the visible cards of a long list', async () => {
   const { services } = await createTestDevice();
   await seedGeneratedProjects(services, 100);

@@ -23,7 +23,8 @@ export function ProjectListScreen({ banner }: { banner: ReactNode }): ReactNode 
   const filter = useProjectFilter();
   const listQuery = useProjectList(filter);
   const countsQuery = useProjectCounts();
-  const hasProjects = (countsQuery.data?.total ?? 0) > 0;
+  // The counts scan every project, so a page that has rows does not wait for them.
+  const hasProjects = Boolean(listQuery.data?.length || countsQuery.data?.total);
 
   return (
     <Screen
@@ -42,40 +43,41 @@ export function ProjectListScreen({ banner }: { banner: ReactNode }): ReactNode 
       }
     >
       {banner}
-      <QueryView query={countsQuery}>
-        {(counts) =>
-          hasProjects ? (
-            <>
-              <SearchField
-                label="Search pieces"
-                query={filter.query}
-                onChange={(query) => setProjectFilter({ query })}
-              />
-              <StatusFilter counts={counts} />
-              <ProjectResults filter={filter} listQuery={listQuery} />
-            </>
-          ) : (
-            <NoProjects />
-          )
-        }
-      </QueryView>
+      {hasProjects ? (
+        <>
+          <SearchField
+            label="Search pieces"
+            query={filter.query}
+            onChange={(query) => setProjectFilter({ query })}
+          />
+          <StatusFilter counts={countsQuery.data} />
+          <ProjectResults filter={filter} listQuery={listQuery} />
+        </>
+      ) : (
+        <QueryView query={countsQuery}>{() => <NoProjects />}</QueryView>
+      )}
     </Screen>
   );
 }
 
-function StatusFilter({ counts }: { counts: ProjectCounts }): ReactNode {
+function StatusFilter({ counts }: { counts: ProjectCounts | undefined }): ReactNode {
   const selectedStatus = useProjectFilter((filter) => filter.status);
+
+  function appendCount(label: string, countKey: keyof ProjectCounts): string {
+    return counts ? `${label} ${counts[countKey] ?? 0}` : label;
+  }
+
   return (
     <ChipScroller>
       <Chip
-        label={`All ${counts.total}`}
+        label={appendCount('All', 'total')}
         isSelected={selectedStatus === null}
         onPress={() => setProjectFilter({ status: null })}
       />
       {PROJECT_STATUSES.map((status) => (
         <Chip
           key={status}
-          label={`${PROJECT_STATUS_LABELS[status]} ${counts[status] ?? 0}`}
+          label={appendCount(PROJECT_STATUS_LABELS[status], status)}
           isSelected={selectedStatus === status}
           onPress={() => setProjectFilter({ status })}
         />

@@ -1,11 +1,8 @@
 import type { Steel } from '../steels/steel';
-import {
-  formatReferenceRange,
-  formatTemperature,
-  formatTemperatureValue,
-} from '../units/format-quantity';
+import { getTemperZone } from '../steels/tempering';
+import { formatReferenceRange } from '../units/format-quantity';
 import { isValidNumber } from '../units/number-rule';
-import { isInRange, type UnitOptions } from '../units/units';
+import { convertFromCelsius, isInRange, TEMPERATURE_UNITS, type UnitOptions } from '../units/units';
 import { HARDNESS_RULE } from './hardness-reading';
 import type { ReadingDraft } from './heat-treatment';
 import { getQuenchPhrase, isMoreSevereThanAll, QUENCH_MEDIUM_LABELS } from './quench-medium';
@@ -74,7 +71,7 @@ export function findUntemperedQuenchIndex(steel: Steel | null, steps: StepDraft[
 function checkAustenitizing(
   step: StepDraft,
   steel: Steel | null,
-  options: UnitOptions,
+  { unitSystem }: UnitOptions,
 ): Warning | null {
   if (step.type !== 'austenitize' || !steel?.hardening) return null;
   const usualC = steel.hardening.austenitizingTemperatureC;
@@ -85,7 +82,10 @@ function checkAustenitizing(
   if (!isValidNumber(step.temperatureC, TEMPERATURE_RULE) || isInRange(step.temperatureC, rangeC))
     return null;
 
-  const rangeText = `${formatTemperatureValue(rangeC.min, options)}–${formatTemperature(rangeC.max, options)}`;
+  // Rounded inwards, so that a stated limit never raises the warning itself.
+  const min = Math.ceil(convertFromCelsius(rangeC.min, unitSystem));
+  const max = Math.floor(convertFromCelsius(rangeC.max, unitSystem));
+  const rangeText = `${min}–${max} ${TEMPERATURE_UNITS[unitSystem]}`;
   const comparison = step.temperatureC > usualC ? 'Hotter' : 'Colder';
   return {
     code: 'austenitizing_temperature',
@@ -128,9 +128,10 @@ function checkEmbrittlement(
   steel: Steel | null,
   options: UnitOptions,
 ): Warning | null {
-  const rangeC = steel?.hardening?.embrittlementRangeC;
-  if (step.type !== 'temper' || step.temperatureC === null || !rangeC) return null;
-  if (!isInRange(step.temperatureC, rangeC)) return null;
+  if (step.type !== 'temper' || step.temperatureC === null || !steel?.hardening) return null;
+  const rangeC = steel.hardening.embrittlementRangeC;
+  const zone = getTemperZone(steel.hardening, step.temperatureC, options.unitSystem);
+  if (rangeC === null || zone !== 'embrittlement') return null;
   return {
     code: 'embrittlement',
     message: `${steel.grade} loses toughness when tempered at about ${formatReferenceRange(rangeC, options)}.`,

@@ -72,7 +72,7 @@ export function getExtent(points: TemperingPoint[], axis: keyof TemperingPoint):
 }
 
 /** Compares with the limits as `unitSystem` shows them, so that the advice matches the screen. */
-function getTemperZone(
+export function getTemperZone(
   hardening: Hardening,
   temperatureC: number,
   unitSystem: UnitSystem,

@@ -1,6 +1,7 @@
 import { createHoldStep } from '../../../src/domain/heat-treatment/step';
 import { listWarnings } from '../../../src/domain/heat-treatment/warnings';
 import { findSteel } from '../../../src/domain/steels/steel-library';
+import { convertToCelsius } from '../../../src/domain/units/units';
 import {
   createHardeningSteps,
   createQuenchStep,
@@ -48,4 +49,17 @@ test('states the ±30 °C tolerance as ±54 °F', () => {
     IMPERIAL,
   );
   expect(warning.message).toBe('Hotter than the 1445–1553 °F usual for 1084.');
+});
+
+test('states only whole degrees that are within the tolerance', () => {
+  const steps = createHardeningSteps(convertToCelsius(1920, 'imperial'), 'plate');
+  const [warning] = listWarnings({ steel: findSteel('aeb-l'), steps, readings: [] }, IMPERIAL);
+  expect(warning.message).toBe('Colder than the 1921–2028 °F usual for AEB-L.');
+});
+
+test.each([480, 700])('warns of embrittlement at its stated limit of %i °F', (temperatureF) => {
+  const steps = [{ ...TEMPER, temperatureC: convertToCelsius(temperatureF, 'imperial') }];
+  expect(listWarnings({ steel: findSteel('1084'), steps, readings: [] }, IMPERIAL)).toMatchObject([
+    { message: '1084 loses toughness when tempered at about 480–700 °F.' },
+  ]);
 });

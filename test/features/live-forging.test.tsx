@@ -1,5 +1,6 @@
 import { fireEvent } from 'expo-router/testing-library';
 import { listForgingSessions } from '../../src/services/database/forging-sessions';
+import { updateLiveSession } from '../../src/services/database/live-sessions';
 import { saveFuelRate } from '../../src/services/fuel-rate';
 import { seedProject } from '../support/journal-fixtures';
 import {
@@ -100,6 +101,28 @@ describe('a live session', () => {
     await pressButton(/1 heat · 20:00/);
 
     expect(screen.getByLabelText('Count a heat, 1 so far')).toBeOnTheScreen();
+  });
+
+  test('leaves a night without heats out of its time', async () => {
+    advanceClock(40);
+    await pressButton(COUNT_HEAT);
+    advanceClock(14 * 60);
+    await pressButton('Finish');
+
+    expect(screen.getByLabelText('Time')).toHaveDisplayValue('40');
+    expect(screen.getByText(/ran for 14 h with no heat/)).toBeOnTheScreen();
+  });
+
+  test('is saved once a count over the limit is corrected', async () => {
+    for (let heatIndex = 0; heatIndex < 200; heatIndex += 1)
+      await updateLiveSession(device.services, projectId, 'add_heat');
+    for (const buttonName of [COUNT_HEAT, 'Finish', 'Save session']) await pressButton(buttonName);
+    await fillFields({ Heats: '200' });
+    await pressButton('Save session');
+
+    expect(await listForgingSessions(device.services, projectId)).toMatchObject([
+      { heatCount: 200 },
+    ]);
   });
 
   test('survives a failed save of its record', async () => {

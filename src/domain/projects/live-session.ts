@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { getLocalDate } from '../local-date';
 import { createEmptySessionInput, type ForgingSessionInput } from './forging-session';
 
+/** A longer interval without a heat means that the session was left running. */
+const MAX_HEAT_INTERVAL_MS = 2 * 60 * 60_000;
+
 export const heatOffsetsSchema = z.array(z.number().nonnegative());
 
 /** Holds instants, not a running counter, so the time keeps counting while the app is killed. */
@@ -56,13 +59,23 @@ export function applyLiveSessionAction(
   }
 }
 
+/** Sums the intervals of forge time that exceed `MAX_HEAT_INTERVAL_MS`. */
+export function getIdleTimeMs(session: LiveSession, currentTime: number): number {
+  const offsetsMs = [...session.heatOffsetsMs, getForgeTimeMs(session, currentTime)];
+  return offsetsMs
+    .map((offsetMs, index) => offsetMs - (offsetsMs[index - 1] ?? 0))
+    .filter((intervalMs) => intervalMs > MAX_HEAT_INTERVAL_MS)
+    .reduce((totalMs, intervalMs) => totalMs + intervalMs, 0);
+}
+
 export function convertToSessionInput(
   session: LiveSession,
   currentTime: number,
 ): ForgingSessionInput {
+  const workTimeMs = getForgeTimeMs(session, currentTime) - getIdleTimeMs(session, currentTime);
   return {
     ...createEmptySessionInput(getLocalDate(session.startedAt)),
     heatCount: session.heatOffsetsMs.length,
-    durationMinutes: Math.max(1, Math.round(getForgeTimeMs(session, currentTime) / 60_000)),
+    durationMinutes: Math.max(1, Math.round(workTimeMs / 60_000)),
   };
 }

@@ -6,7 +6,7 @@ import { useServiceMutation, useServiceQuery } from '../../context/service-queri
 import { useServices } from '../../context/services-context';
 import { useToday } from '../../context/today-context';
 import { createEmptySessionInput } from '../../domain/projects/forging-session';
-import { convertToSessionInput } from '../../domain/projects/live-session';
+import { convertToSessionInput, getIdleTimeMs } from '../../domain/projects/live-session';
 import {
   createForgingSession,
   deleteForgingSession,
@@ -45,6 +45,7 @@ export function FinishLiveSessionScreen(): ReactNode {
         <SessionForm
           title="Finish session"
           initialValues={convertToSessionInput(session, getCurrentTime())}
+          idleMinutes={Math.round(getIdleTimeMs(session, getCurrentTime()) / 60_000)}
           onSave={(input) => saveSession(projectId, input)}
           deleteRecord={(services) => discardLiveSession(services, projectId)}
         />

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Notice } from '../../components/banner';
 import { Card, ListCard } from '../../components/card';
 import { ChoiceField, MultipleChoiceField } from '../../components/form/choice-field';
 import { DateField } from '../../components/form/date-field';
@@ -11,6 +12,7 @@ import { NumberField } from '../../components/form/number-field';
 import { TextField } from '../../components/form/text-field';
 import { Section } from '../../components/section';
 import type { ServiceFunction } from '../../context/service-queries';
+import { useFormatter } from '../../context/use-formatter';
 import {
   type ForgingSessionInput,
   forgingSessionInputSchema,
@@ -24,6 +26,8 @@ import {
 type SessionFormProps = {
   title: string;
   initialValues: ForgingSessionInput;
+  /** Time on the live clock that `initialValues` leaves out. */
+  idleMinutes?: number;
   onSave: (input: ForgingSessionInput) => Promise<void>;
   deleteRecord?: ServiceFunction<[], void>;
 };
@@ -31,6 +35,7 @@ type SessionFormProps = {
 export function SessionForm({
   title,
   initialValues,
+  idleMinutes = 0,
   onSave,
   deleteRecord,
 }: SessionFormProps): ReactNode {
@@ -38,6 +43,7 @@ export function SessionForm({
     resolver: zodResolver(forgingSessionInputSchema),
     defaultValues: initialValues,
   });
+  const { formatDuration } = useFormatter();
   const { control } = form;
   const isForge = useWatch({ control, name: 'kind' }) === 'forge';
 
@@ -69,6 +75,12 @@ export function SessionForm({
             rule={SESSION_DURATION_RULE}
           />
         </FieldRow>
+        {idleMinutes > 0 && (
+          <Notice
+            tone="textSecondary"
+            message={`The clock also ran for ${formatDuration(idleMinutes)} with no heat. That is left out of the time.`}
+          />
+        )}
       </Card>
       <ListCard>
         <DateField control={control} name="date" label="Date" />

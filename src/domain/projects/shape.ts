@@ -14,14 +14,18 @@ export type ShapeSeries = {
 /** `sessions` must be in chronological order. */
 export function getShapeSeries(
   project: Pick<ProjectInput, 'stock' | 'target'>,
-  sessions: Pick<ForgingSessionInput, 'date' | 'dimensions'>[],
+  sessions: Pick<ForgingSessionInput, 'kind' | 'date' | 'dimensions'>[],
   dimensionKey: DimensionKey,
 ): ShapeSeries {
+  // An unmeasured forge session breaks the line. Unmeasured bench work is not on it.
+  const shapingSessions = sessions.filter(
+    ({ kind, dimensions }) => kind !== 'bench' || hasAnyDimension(dimensions),
+  );
   const points: ShapePoint[] = [
     ...(hasAnyDimension(project.stock)
       ? [{ date: null, valueMm: project.stock[dimensionKey] }]
       : []),
-    ...sessions.map(({ date, dimensions }) => ({ date, valueMm: dimensions[dimensionKey] })),
+    ...shapingSessions.map(({ date, dimensions }) => ({ date, valueMm: dimensions[dimensionKey] })),
   ];
   const currentMm = points.findLast((point) => point.valueMm !== null)?.valueMm ?? null;
   return { points, currentMm, targetMm: project.target[dimensionKey] };

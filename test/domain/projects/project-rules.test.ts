@@ -58,3 +58,9 @@ test('a shape series starts at the stock and keeps a gap for a missing measureme
   const { points } = getShapeSeries(project, sessions, 'lengthMm');
   expect(points.map(({ valueMm }) => valueMm)).toEqual([160, null, 190]);
 });
+
+test('the shape series leaves out a bench session with no measurement', () => {
+  const project = { stock: EMPTY_DIMENSIONS, target: EMPTY_DIMENSIONS };
+  const sessions = [{ kind: 'bench', date: '2027-01-14', dimensions: EMPTY_DIMENSIONS }];
+  expect(getShapeSeries(project, sessions, 'lengthMm').points).toEqual([]);
+});

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from '../../../components/icon';
 import { Column, Row } from '../../../components/layout';
+import { ProgressBar } from '../../../components/progress-bar';
 import { Text } from '../../../components/text';
-import { type ColorName, getTint, RADII, SPACING, useColors } from '../../../components/theme';
+import { type ColorName, SPACING, useColors } from '../../../components/theme';
 import { useCurrentTime } from '../../../context/use-current-time';
 import { useFormatter } from '../../../context/use-formatter';
 import { getCurrentStep, getRunStepTitle } from '../../../domain/heat-treatment/run';
@@ -65,7 +66,7 @@ export function CurrentStepCard({ steps }: { steps: RunStep[] }): ReactNode {
       >
         {figure}
       </Text>
-      {progress !== null && <ProgressBar progress={progress} color={colors[palette.figure]} />}
+      {progress !== null && <ProgressBar fraction={progress} color={palette.figure} />}
       {endTimeText !== undefined && (
         <Text variant="small" color={palette.text} align="center" style={styles.endTime}>
           {endTimeText}
@@ -84,17 +85,8 @@ export function CurrentStepCard({ steps }: { steps: RunStep[] }): ReactNode {
   );
 }
 
-function ProgressBar({ progress, color }: { progress: number; color: string }): ReactNode {
-  return (
-    <View style={[styles.bar, { backgroundColor: getTint(color) }]}>
-      <View style={[styles.bar, { backgroundColor: color, width: `${progress * 100}%` }]} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { borderRadius: 28, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
-  bar: { height: SPACING.sm, borderRadius: RADII.pill },
   endTime: { marginTop: SPACING.sm },
   instruction: { marginTop: SPACING.md },
 });

@@ -1,9 +1,19 @@
-import type { Steel } from '../steels/steel';
+import type { EstimableFigure, Steel } from '../steels/steel';
+import { formatEstimatedFigures } from '../steels/steel-sources';
 import { roundReferenceTemperature, type UnitSystem } from '../units/units';
-import { createHoldStep, type HeatTreatmentStep } from './step';
+import { createHoldStep, type HeatTreatmentStep, type StepType } from './step';
 
 const NORMALIZING_MINUTES = 10;
 const COLD_TREATMENT_MINUTES = 60;
+
+/** The library figures behind each step of a schedule. */
+export const STEP_FIGURES: Partial<Record<StepType, EstimableFigure[]>> = {
+  normalize: ['normalizing'],
+  austenitize: ['austenitizing', 'soak'],
+  quench: ['quench'],
+  cold_treatment: ['coldTreatment'],
+  temper: ['temperingCurve'],
+};
 
 /** Returns the steel's own schedule, or no steps when it does not harden. */
 export function getLibrarySchedule(steel: Steel, unitSystem: UnitSystem): HeatTreatmentStep[] {
@@ -38,14 +48,6 @@ export function getLibrarySchedule(steel: Steel, unitSystem: UnitSystem): HeatTr
 }
 
 /** Names the figures of the steel's schedule that have no source. */
-export function listEstimatedScheduleFigures(steel: Steel): string[] {
-  const labels: Partial<Record<Steel['estimatedFigures'][number], string>> = {
-    normalizing: 'normalizing heat',
-    austenitizing: 'hardening heat',
-    soak: 'soak time',
-    quench: 'quench',
-    coldTreatment: 'cold treatment',
-    temperingCurve: 'temper',
-  };
-  return steel.estimatedFigures.flatMap((figure) => labels[figure] ?? []);
+export function formatEstimatedScheduleFigures(steel: Steel): string {
+  return formatEstimatedFigures(steel, Object.values(STEP_FIGURES).flat());
 }

@@ -5,12 +5,12 @@ import { joinDetails } from '../text';
 import type { UnitOptions } from '../units/units';
 import { formatReading, getFinalReading } from './hardness-reading';
 import type { HeatTreatment } from './heat-treatment';
-import { getLibrarySchedule, listEstimatedScheduleFigures } from './library-schedule';
+import { formatEstimatedScheduleFigures, getLibrarySchedule } from './library-schedule';
+import { getOutcome } from './measured-outcome';
 import type { Recipe } from './recipe';
 import { isOtherSteel } from './steel-match';
 import type { HeatTreatmentStep } from './step';
 import { predictHeatTreatment } from './verdict';
-import { getVerdictTitle } from './verdict-text';
 
 export type ScheduleOption = {
   id: string;
@@ -65,7 +65,7 @@ function createRecordOption(record: HeatTreatment, options: UnitOptions): Schedu
     title: `Your last ${getSteelName(steel)}`,
     detail: joinDetails([
       formatFullDate(date),
-      prediction.verdict !== 'unknown' && getVerdictTitle(prediction),
+      prediction.verdict !== 'unknown' && getOutcome(record).title,
       reading && formatReading(reading, options),
     ]),
     steel,
@@ -77,9 +77,8 @@ function createRecordOption(record: HeatTreatment, options: UnitOptions): Schedu
 function createLibraryOption(choice: SteelChoice, options: UnitOptions): ScheduleOption | null {
   const steel = findSteel(choice.id);
   if (!steel?.hardening) return null;
-  const estimatedFigures = listEstimatedScheduleFigures(steel);
-  const estimateNote =
-    estimatedFigures.length > 0 ? ` Estimated, not sourced: ${estimatedFigures.join(', ')}.` : '';
+  const estimatedFigures = formatEstimatedScheduleFigures(steel);
+  const estimateNote = estimatedFigures ? ` Estimated, not sourced: ${estimatedFigures}.` : '';
   return {
     id: steel.id,
     source: 'library',

@@ -9,8 +9,8 @@ import { ScrollPane } from '../../components/scroll-pane';
 import { Text } from '../../components/text';
 import { useFormatter } from '../../context/use-formatter';
 import {
+  formatEstimatedScheduleFigures,
   getLibrarySchedule,
-  listEstimatedScheduleFigures,
 } from '../../domain/heat-treatment/library-schedule';
 import { FAMILY_GUIDANCE } from '../../domain/steels/family-guidance';
 import {
@@ -58,7 +58,7 @@ function ScheduleCard({ steel }: { steel: Steel }): ReactNode {
   const { schedule, tempering } = steel.notes;
   // A stainless hardness is never shown without its cold-treatment condition.
   const caveats = [schedule, steel.family === 'stainless' && tempering].filter(Boolean);
-  const estimates = listEstimatedScheduleFigures(steel);
+  const estimates = formatEstimatedScheduleFigures(steel);
   return (
     <Card onPress={() => router.navigate(`/steels/${steel.id}`)}>
       <Row gap="sm">
@@ -79,8 +79,8 @@ function ScheduleCard({ steel }: { steel: Steel }): ReactNode {
           {formatContentText(caveats.join(' '))}
         </Text>
       )}
-      {estimates.length > 0 && (
-        <Text variant="caption" color="warning">{`Estimated: ${estimates.join(', ')}`}</Text>
+      {estimates !== '' && (
+        <Text variant="caption" color="warning">{`Estimated: ${estimates}`}</Text>
       )}
     </Card>
   );

@@ -86,6 +86,25 @@ describe('findDisagreement', () => {
     });
   });
 
+  test.each([
+    ['4140', { temperatureC: 540 }, 38],
+    ['1084', { judgedBy: 'colour' }, 52],
+  ])('accepts that %s tempered at %j reads %i HRC', (steelId, temper, hardnessHrc) => {
+    const reading = { method: 'rockwell', condition: 'tempered', hardnessHrc };
+    const steps = [...createHardeningSteps(840), createHoldStep('temper', temper)];
+    const steel = { id: steelId, text: '' };
+    expect(findDisagreement({ steel, thicknessMm: 4, steps, readings: [reading] })).toBeNull();
+  });
+
+  test('reports a reading that is softer than its temper explains', () => {
+    const reading = { method: 'rockwell', condition: 'tempered', hardnessHrc: 50 };
+    const temper = createHoldStep('temper', { temperatureC: 200 });
+    expect(findDisagreement(createRecord('fast_oil', reading, [temper]))).toEqual({
+      reading,
+      isMeasuredHard: false,
+    });
+  });
+
   test('does not blame the quench for a spring temper', () => {
     const reading = { method: 'rockwell', condition: 'tempered', hardnessHrc: 46 };
     expect(

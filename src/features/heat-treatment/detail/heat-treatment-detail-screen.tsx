@@ -43,6 +43,7 @@ export function HeatTreatmentDetailScreen(): ReactNode {
           />
           <NoteCard title="Note" text={heatTreatment.note} />
           <ListCard>
+            <ValueRow label="Piece" value={`No. ${project.serialNumber}`} />
             <ValueRow label="Date" value={formatFullDate(heatTreatment.date)} />
             <ValueRow label="Steel" value={getSteelName(heatTreatment.steel) || 'Not recorded'} />
             <ValueRow label="Thickness" value={formatLength(heatTreatment.thicknessMm)} />

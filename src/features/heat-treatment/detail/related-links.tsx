@@ -7,21 +7,20 @@ import { ListCard } from '../../../components/card';
 import { type IconComponent, IconTile } from '../../../components/icon';
 import { ListRow } from '../../../components/list-row';
 import type { HeatTreatment } from '../../../domain/heat-treatment/heat-treatment';
+import { getOutcome } from '../../../domain/heat-treatment/measured-outcome';
 import { hasSteel } from '../../../domain/heat-treatment/steel-match';
 import { predictHeatTreatment } from '../../../domain/heat-treatment/verdict';
 import { getSteelName, type SteelChoice } from '../../../domain/steels/steel-choice';
 
 /** Leads from a soft or unknown result to the page that says what to do next. */
 export function NextStepLinks({ heatTreatment }: { heatTreatment: HeatTreatment }): ReactNode {
-  const { verdict, reason } = predictHeatTreatment(heatTreatment);
-  const isVerdictFailed =
-    verdict === 'missed_nose' || (verdict === 'partial' && reason !== 'thick_section');
+  const { reason } = predictHeatTreatment(heatTreatment);
   const hasBitingFile = heatTreatment.readings.some(
     (reading) => reading.method === 'file' && reading.result === 'bites',
   );
   return (
     <>
-      {(isVerdictFailed || hasBitingFile) && (
+      {(getOutcome(heatTreatment).isSoft || hasBitingFile) && (
         <LinkCard
           icon={Wrench}
           title="Find out why it is soft"

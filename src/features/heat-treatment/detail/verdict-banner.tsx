@@ -6,29 +6,27 @@ import type { HeatTreatment } from '../../../domain/heat-treatment/heat-treatmen
 import {
   type Disagreement,
   findDisagreement,
+  getOutcome,
 } from '../../../domain/heat-treatment/measured-outcome';
 import { predictHeatTreatment } from '../../../domain/heat-treatment/verdict';
-import {
-  explainVerdict,
-  getVerdictTitle,
-  getVerdictTone,
-} from '../../../domain/heat-treatment/verdict-text';
+import { explainVerdict, getVerdictTitle } from '../../../domain/heat-treatment/verdict-text';
 
 export function VerdictBanner({ heatTreatment }: { heatTreatment: HeatTreatment }): ReactNode {
   const { options } = useFormatter();
   const prediction = predictHeatTreatment(heatTreatment);
   const disagreement = findDisagreement(heatTreatment);
+  const { tone } = getOutcome(heatTreatment);
   return (
     <>
       {disagreement && (
         <Banner
-          tone="info"
+          tone={tone}
           title={`Your test: ${formatReading(disagreement.reading, options)}`}
           message={explainDisagreement(disagreement)}
         />
       )}
       <Banner
-        tone={getVerdictTone(prediction)}
+        tone={disagreement ? 'textSecondary' : tone}
         title={getVerdictTitle(prediction)}
         message={explainVerdict(heatTreatment, options)}
       />

@@ -13,9 +13,9 @@ import { useToday } from '../../../context/today-context';
 import { useFormatter } from '../../../context/use-formatter';
 import { formatReading, getFinalReading } from '../../../domain/heat-treatment/hardness-reading';
 import type { HeatTreatment } from '../../../domain/heat-treatment/heat-treatment';
+import { getOutcome } from '../../../domain/heat-treatment/measured-outcome';
 import { QUENCH_MEDIUM_LABELS } from '../../../domain/heat-treatment/quench-medium';
-import { getFinalQuench, predictHeatTreatment } from '../../../domain/heat-treatment/verdict';
-import { getVerdictTitle, getVerdictTone } from '../../../domain/heat-treatment/verdict-text';
+import { getFinalQuench } from '../../../domain/heat-treatment/verdict';
 import { formatShortDate } from '../../../domain/local-date';
 import { getSteelName } from '../../../domain/steels/steel-choice';
 import { joinDetails } from '../../../domain/text';
@@ -46,14 +46,14 @@ export function HeatTreatmentGroupCard({
 
 function HeatTreatmentRow({ heatTreatment }: { heatTreatment: HeatTreatment }): ReactNode {
   const { options } = useFormatter();
-  const prediction = predictHeatTreatment(heatTreatment);
+  const outcome = getOutcome(heatTreatment);
   const quench = getFinalQuench(heatTreatment);
   const reading = getFinalReading(heatTreatment.readings);
   return (
     <Touchable onPress={() => router.navigate(`/heat-treatments/${heatTreatment.id}`)}>
       <Row gap="sm" style={styles.row}>
         <Column gap="xs" align="flex-start" isFlexible>
-          <Badge label={getVerdictTitle(prediction)} color={getVerdictTone(prediction)} />
+          <Badge label={outcome.title} color={outcome.tone} />
           <Text variant="small" color="textSecondary" numberOfLines={2}>
             {joinDetails([
               formatShortDate(heatTreatment.date, useToday()),

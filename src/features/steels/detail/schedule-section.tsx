@@ -4,20 +4,12 @@ import { Card, Divider } from '../../../components/card';
 import { Section } from '../../../components/section';
 import { useFormatter } from '../../../context/use-formatter';
 import { formatStep } from '../../../domain/heat-treatment/format-step';
-import { getLibrarySchedule } from '../../../domain/heat-treatment/library-schedule';
+import { getLibrarySchedule, STEP_FIGURES } from '../../../domain/heat-treatment/library-schedule';
 import { QUENCH_MEDIUM_LABELS } from '../../../domain/heat-treatment/quench-medium';
-import { STEP_TYPE_LABELS, type StepType } from '../../../domain/heat-treatment/step';
-import type { EstimableFigure, HardenableSteel } from '../../../domain/steels/steel';
+import { STEP_TYPE_LABELS } from '../../../domain/heat-treatment/step';
+import type { HardenableSteel } from '../../../domain/steels/steel';
 import { formatEstimatedFigures } from '../../../domain/steels/steel-sources';
 import { FigureRow } from './figure-row';
-
-const STEP_FIGURES: Partial<Record<StepType, EstimableFigure[]>> = {
-  normalize: ['normalizing'],
-  austenitize: ['austenitizing', 'soak'],
-  quench: ['quench'],
-  cold_treatment: ['coldTreatment'],
-  temper: ['temperingCurve'],
-};
 
 export function ScheduleSection({ steel }: { steel: HardenableSteel }): ReactNode {
   const { options, formatContentText } = useFormatter();

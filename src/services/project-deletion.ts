@@ -1,5 +1,4 @@
 import { deleteProjectRows } from './database/projects';
-import { deleteEmptyRuns } from './database/runs';
 import { deletePhotoFiles } from './photo-files';
 import { syncRunNotifications } from './run-notifications';
 import type { Services } from './services';
@@ -8,5 +7,4 @@ export async function deleteProject(services: Services, projectId: string): Prom
   const photoFileNames = await deleteProjectRows(services, projectId);
   await syncRunNotifications(services);
   await deletePhotoFiles(services, photoFileNames);
-  await services.database.runTransaction(deleteEmptyRuns);
 }

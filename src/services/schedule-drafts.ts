@@ -9,20 +9,26 @@ import { findRecipe } from './database/recipes';
 import { getHeatTreatmentDefaults } from './heat-treatment-defaults';
 import type { Services } from './services';
 
-export type BatchSource = { projectId?: string; steelId?: string; recipeId?: string };
+export type BatchSource = {
+  projectId?: string;
+  steelId?: string;
+  steelText?: string;
+  recipeId?: string;
+};
 export type RecipeSource = { recipeId?: string; heatTreatmentId?: string };
 
 /** Returns the values that a new heat treatment or run opens with. */
 export async function getBatchDraft(
   services: Services,
-  { projectId = '', steelId, recipeId = '' }: BatchSource,
+  { projectId = '', steelId, steelText = '', recipeId = '' }: BatchSource,
 ): Promise<BatchDraft> {
   const defaults = await getHeatTreatmentDefaults(services, projectId);
   const recipe = await findRecipe(services, recipeId);
   const scheduleSteel = recipe?.steel ?? EMPTY_STEEL_CHOICE;
+  const routeSteel = steelId ? createLibraryChoice(steelId) : { id: null, text: steelText };
   return {
     items: [createBatchItem(defaults)],
-    steel: [createLibraryChoice(steelId), defaults.steel].find(hasSteel) ?? scheduleSteel,
+    steel: [routeSteel, defaults.steel].find(hasSteel) ?? scheduleSteel,
     scheduleSteel,
     date: getLocalDate(services.getCurrentTime()),
     steps: recipe ? addSkippedSections(recipe.steps) : createInitialStepDrafts(),

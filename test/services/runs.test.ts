@@ -90,6 +90,15 @@ describe('notifications', () => {
     expect(await countRows(device, 'runs')).toBe(0);
   });
 
+  test('a failure to delete the emptied run keeps its project', async () => {
+    await seedHoldingRun(services, [projectId]);
+    await device.executeSql(
+      "create trigger refuse_delete before delete on runs begin select raise(abort, 'Refused'); end",
+    );
+    await expect(deleteProject(services, projectId)).rejects.toThrow();
+    expect(await findProject(services, projectId)).not.toBeNull();
+  });
+
   test('deleting one project of two keeps the alerts', async () => {
     await seedHoldingRun(services, [projectId, await seedProject(services)]);
     await deleteProject(services, projectId);

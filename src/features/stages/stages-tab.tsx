@@ -13,6 +13,7 @@ import { useServiceMutation } from '../../context/service-queries';
 import type { Project } from '../../domain/projects/project';
 import { type Stage, stageTitleSchema } from '../../domain/projects/stage';
 import { addStage } from '../../services/database/stages';
+import { HeatTreatmentLink } from './heat-treatment-link';
 import { useReorderStages, useStages } from './stage-queries';
 import { StageRow } from './stage-row';
 import { WorkSummary } from './work-summary';
@@ -49,7 +50,12 @@ function StageList({ project, stages }: { project: Project; stages: Stage[] }): 
           onMove={moveStage}
         />
       )}
-      ListHeaderComponent={<WorkSummary projectId={project.id} />}
+      ListHeaderComponent={
+        <Column>
+          <WorkSummary projectId={project.id} />
+          <HeatTreatmentLink project={project} />
+        </Column>
+      }
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={<StageListFooter project={project} />}
       showsVerticalScrollIndicator={false}

@@ -5,6 +5,7 @@ import { getStageTemplate, isUnmodifiedTemplate } from '../../domain/projects/st
 import type { Services } from '../services';
 import { incrementCounter } from './counters';
 import type { Transaction } from './database';
+import { deleteEmptyRuns } from './empty-runs';
 import { replaceEstimateLines, selectEstimateLines } from './estimate-lines';
 import { runProjectTransaction } from './project-activity';
 import { PROJECT_SUMMARY_COLUMNS } from './project-list';
@@ -112,6 +113,7 @@ export function deleteProjectRows({ database }: Services, projectId: string): Pr
       .from(photos)
       .where(eq(photos.projectId, projectId));
     await transaction.delete(projects).where(eq(projects.id, projectId));
+    await deleteEmptyRuns(transaction);
     return photoRows.map(({ fileName }) => fileName);
   });
 }

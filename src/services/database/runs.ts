@@ -1,4 +1,4 @@
-import { and, asc, eq, inArray, notInArray, type SQL } from 'drizzle-orm';
+import { and, asc, eq, inArray, type SQL } from 'drizzle-orm';
 import { type Batch, splitBatch } from '../../domain/heat-treatment/batch';
 import {
   createRunRecords,
@@ -8,6 +8,7 @@ import {
 } from '../../domain/heat-treatment/run';
 import type { Services } from '../services';
 import type { Transaction } from './database';
+import { deleteEmptyRuns } from './empty-runs';
 import { insertHeatTreatments } from './heat-treatments';
 import { projects } from './schema/projects';
 import { runItems, runs } from './schema/runs';
@@ -19,6 +20,17 @@ export function listRuns({ database }: Services): Promise<Run[]> {
 
 export function findRun({ database }: Services, runId: string): Promise<Run | null> {
   return database.runTransaction((transaction) => selectRun(transaction, runId));
+}
+
+/** Returns the id of a run in progress that holds the project, or null. */
+export async function findProjectRunId(
+  services: Services,
+  projectId: string,
+): Promise<string | null> {
+  const activeRuns = await listRuns(services);
+  return (
+    activeRuns.find(({ items }) => items.some((item) => item.projectId === projectId))?.id ?? null
+  );
 }
 
 export async function selectRun(transaction: Transaction, runId: string): Promise<Run | null> {
@@ -95,11 +107,6 @@ export async function convertRunItemsToRecords(
     services,
     createRunRecords(run, services.getCurrentTime()),
   );
-}
-
-export async function deleteEmptyRuns(transaction: Transaction): Promise<void> {
-  const usedRunIds = transaction.select({ runId: runItems.runId }).from(runItems);
-  await transaction.delete(runs).where(notInArray(runs.id, usedRunIds));
 }
 
 export function deleteRunRows({ database }: Services, runId: string): Promise<void> {

@@ -6,12 +6,14 @@ import { Button } from '../../../components/button';
 import { QueryView, RecordLoader } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { useProject, useProjectHeatTreatments } from '../../../context/project-queries';
+import { useProjectRunId } from '../../../context/use-project-run-id';
 import { HeatTreatmentGroupCard } from './heat-treatment-group-card';
 import { NoHeatTreatments } from './no-heat-treatments';
 
 export function ProjectHeatTreatmentsScreen(): ReactNode {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const heatTreatmentsQuery = useProjectHeatTreatments(projectId);
+  const { data: runId } = useProjectRunId(projectId);
   const openForm = (pathname: string): void => router.navigate({ pathname, params: { projectId } });
 
   return (
@@ -23,9 +25,9 @@ export function ProjectHeatTreatmentsScreen(): ReactNode {
             <>
               <Button
                 icon={Timer}
-                label="Timed run"
+                label={runId ? 'Back to the timed run' : 'Timed run'}
                 variant="secondary"
-                onPress={() => openForm('/runs/new')}
+                onPress={() => (runId ? router.navigate(`/runs/${runId}`) : openForm('/runs/new'))}
               />
               <Button
                 icon={Plus}

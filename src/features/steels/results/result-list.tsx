@@ -59,7 +59,7 @@ type FilteredResultsProps = { filter: SteelResultFilter; footer?: ReactElement }
 function FilteredResults({ filter, footer }: FilteredResultsProps): ReactNode {
   const summaryQuery = useSteelResultSummary(filter.steel);
   const resultsQuery = useSteelResults(filter);
-  if (summaryQuery.data?.recordCount === 0) return <NoSteelResults steel={filter.steel} />;
+  if (summaryQuery.data?.recordCount === 0) return <NoSteelResults />;
   return (
     <QueryView query={summaryQuery}>
       {(summary) => (

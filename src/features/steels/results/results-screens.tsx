@@ -1,5 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Button } from '../../../components/button';
 import { Screen } from '../../../components/screen';
 import { createLibraryChoice } from '../../../domain/steels/steel-choice';
 import { RouteSteelLoader } from '../route-steel-loader';
@@ -10,7 +11,11 @@ export function LibraryResultsScreen(): ReactNode {
   return (
     <RouteSteelLoader>
       {(steel) => (
-        <Screen title={steel.grade} isScrollable={false}>
+        <Screen
+          title={steel.grade}
+          isScrollable={false}
+          footer={<RecordButton steelId={steel.id} />}
+        >
           <ResultList steel={createLibraryChoice(steel.id)} />
         </Screen>
       )}
@@ -21,8 +26,17 @@ export function LibraryResultsScreen(): ReactNode {
 export function OwnSteelScreen(): ReactNode {
   const { name = '' } = useLocalSearchParams<{ name?: string }>();
   return (
-    <Screen title={name} isScrollable={false}>
+    <Screen title={name} isScrollable={false} footer={<RecordButton steelText={name} />}>
       <ResultList steel={{ id: null, text: name }} footer={<UnknownSteelLink />} />
     </Screen>
+  );
+}
+
+function RecordButton(params: { steelId: string } | { steelText: string }): ReactNode {
+  return (
+    <Button
+      label="Record a heat treatment"
+      onPress={() => router.navigate({ pathname: '/heat-treatments/new', params })}
+    />
   );
 }

@@ -36,6 +36,7 @@ test.each([
   ['and mild steel at', findSteel('1018').weldingRangeC],
   ['Forge mild steel at up to', findSteel('1018').forgingRangeC.max],
   ['Mild steel can be forged at up to', findSteel('1018').forgingRangeC.max],
+  ['5160 wants', findSteel('5160').hardening.austenitizingTemperatureC],
   ['1095 should stay under', findSteel('1095').forgingRangeC.max],
   ['O1 at up to', findSteel('o1').forgingRangeC.max],
   ['Keep it above', findSteel('wrought-iron').forgingRangeC.min],

@@ -1,7 +1,8 @@
+import type { ContentLink } from '../content-link';
 import type { LessonId } from './curriculum';
 
 export type TheorySection = { heading: string; paragraphs: string[]; exercise: string };
-export type ProcedureStep = { title: string; text: string; drawingDescription: string };
+type ProcedureStep = { title: string; text: string; drawingDescription: string };
 export type Mistake = { title: string; appearance: string; cause: string; cure: string };
 export type Question = {
   prompt: string;
@@ -17,7 +18,7 @@ export type LessonContent = {
   procedure: { title: string; steps: ProcedureStep[] };
   mistakes: Mistake[];
   questions: Question[];
-  tools: { title: string; path: string }[];
+  links: ContentLink[];
   steelIds: string[];
 };
 

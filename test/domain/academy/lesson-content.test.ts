@@ -1,18 +1,19 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { COMPETENCIES, LESSONS } from '../../../src/domain/academy/curriculum';
 import { loadLessonContent } from '../../../src/domain/academy/lesson-content';
 import { MAX_SCORE } from '../../../src/domain/academy/progress';
-import { findGlossaryTerm } from '../../../src/domain/glossary/glossary';
 import { findSteel } from '../../../src/domain/steels/steel-library';
 import { formatContentText } from '../../../src/domain/units/content-text';
-import { METRIC_LOCALE, US_LOCALE } from '../../support/test-device';
+import {
+  listBrokenScreenLinks,
+  listBrokenTermLinks,
+  listStrings,
+  listUnconvertedTexts,
+} from '../../support/content-checks';
+import { METRIC_LOCALE } from '../../support/test-device';
 
 const ALL_CONTENT = LESSONS.map(({ id }) => loadLessonContent(id));
 const ALL_QUESTIONS = ALL_CONTENT.flatMap(({ questions }) => questions);
-
-function listStrings(value) {
-  return typeof value === 'string' ? [value] : Object.values(value).flatMap(listStrings);
-}
 
 function listDrawingLabels() {
   const directory = 'src/features/academy/drawings/scenes';
@@ -48,18 +49,8 @@ test.each([
   expect(guessableQuestions.length / ALL_QUESTIONS.length).toBeLessThan(0.4);
 });
 
-test.each([
-  ['metric', US_LOCALE, /[{}]|°C|\d ?(mm|cm|m|g|kg)\b|metre|litre|Celsius/],
-  [
-    'imperial',
-    METRIC_LOCALE,
-    /[{}]|°F|[./]\d+ in\b|\d in[.,]|\d ?["″]|\binch|\blb\b|gallon|Fahrenheit/,
-  ],
-])('no %s figure is left outside the unit markup', (_, otherLocale, figurePattern) => {
-  const texts = [...listStrings(ALL_CONTENT), ...listDrawingLabels()].map((text) =>
-    formatContentText(text, otherLocale),
-  );
-  expect(texts.filter((text) => figurePattern.test(text))).toEqual([]);
+test('no figure is left outside the unit markup', () => {
+  expect(listUnconvertedTexts([ALL_CONTENT, listDrawingLabels()])).toEqual([]);
 });
 
 test('every temperature in a drawing is also in the text', () => {
@@ -101,10 +92,7 @@ describe.each(LESSONS)('lesson $id', ({ id }) => {
   });
 
   test('links only to terms in the glossary', () => {
-    const termIds = listStrings(content)
-      .join(' ')
-      .match(/(?<=\[\[)[^|\]]+/g);
-    expect(termIds.filter((termId) => findGlossaryTerm(termId) === null)).toEqual([]);
+    expect(listBrokenTermLinks(content)).toEqual([]);
   });
 
   test('links only to steels in the library', () => {
@@ -112,9 +100,6 @@ describe.each(LESSONS)('lesson $id', ({ id }) => {
   });
 
   test('links only to routes that exist', () => {
-    const brokenLinks = content.tools.filter(
-      ({ path }) => !existsSync(`src/app${path}.tsx`) && !existsSync(`src/app${path}/index.tsx`),
-    );
-    expect(brokenLinks).toEqual([]);
+    expect(listBrokenScreenLinks(content.links)).toEqual([]);
   });
 });

@@ -2,11 +2,10 @@ import { CONTENT_TOPICS } from '../../../src/domain/content-topic';
 import { TIPS } from '../../../src/domain/daily-tip/tips';
 import { getRelatedTerms, GLOSSARY_TERMS } from '../../../src/domain/glossary/glossary';
 import { HAZARDS, SAFETY_CHECKLIST } from '../../../src/domain/safety/safety';
-import { STEELS } from '../../../src/domain/steels/steel-library';
 import { normalizeSearchText } from '../../../src/domain/text';
 import { SYMPTOMS } from '../../../src/domain/troubleshooting/symptoms';
 import {
-  hasRouteFile,
+  listBrokenScreenLinks,
   listBrokenTermLinks,
   listStrings,
   listUnconvertedTexts,
@@ -70,15 +69,8 @@ test('fields that are shown as plain text hold no markup', () => {
 });
 
 test('tips and symptoms link only to screens that exist', () => {
-  const dynamicRoutes = [
-    ...STEELS.map(({ id }) => `/steels/${id}`),
-    ...HAZARDS.map(({ id }) => `/safety/${id}`),
-    ...SYMPTOMS.map(({ id }) => `/troubleshooting/${id}`),
-  ];
-  const brokenLinks = [...TIPS, ...SYMPTOMS]
-    .flatMap(({ links }) => links)
-    .filter(({ route }) => !hasRouteFile(route) && !dynamicRoutes.includes(route));
-  expect(brokenLinks).toEqual([]);
+  const links = [...TIPS, ...SYMPTOMS].flatMap((entry) => entry.links);
+  expect(listBrokenScreenLinks(links)).toEqual([]);
 });
 
 describe('glossary', () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../../components/card';
+import { ContentLinkList } from '../../../components/content-link-list';
 import { ListRow } from '../../../components/list-row';
 import { Section } from '../../../components/section';
 import type { LessonContent } from '../../../domain/academy/lesson-content';
@@ -10,13 +11,7 @@ export function LessonLinks({ content }: { content: LessonContent }): ReactNode 
   const steels = content.steelIds.flatMap((steelId) => findSteel(steelId) ?? []);
   return (
     <>
-      <Section title="Tools for this lesson">
-        <ListCard>
-          {content.tools.map(({ title, path }) => (
-            <ListRow key={path} title={title} onPress={() => router.navigate(path)} />
-          ))}
-        </ListCard>
-      </Section>
+      <ContentLinkList links={content.links} />
       <Section title="Steels for this lesson">
         <ListCard>
           {steels.map(({ id, grade, uses }) => (

@@ -4,6 +4,7 @@ import { createItem } from '../../src/services/database/inventory-items';
 import { createMaintenanceEntry } from '../../src/services/database/maintenance';
 import type { Services } from '../../src/services/services';
 import { getOffsetDate } from './sample-time';
+import { localizeSample } from './sample-units';
 
 type SampleTool = Partial<ItemInput> & {
   history?: { dayOffset: number; action: string; costCents: number | null }[];
@@ -68,7 +69,11 @@ export async function seedSampleInventory(
   { barSupplierId, toolSupplierId }: { barSupplierId: string; toolSupplierId: string },
 ): Promise<void> {
   for (const bar of BARS) {
-    await createItem(services, { ...EMPTY_ITEM_INPUT, ...bar, supplierId: barSupplierId });
+    await createItem(services, {
+      ...EMPTY_ITEM_INPUT,
+      ...localizeSample(services, bar),
+      supplierId: barSupplierId,
+    });
   }
   for (const { history = [], ...fields } of TOOLS) {
     const tool = { ...EMPTY_ITEM_INPUT, ...fields, supplierId: toolSupplierId };

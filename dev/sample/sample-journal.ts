@@ -12,13 +12,14 @@ import type { Services } from '../../src/services/services';
 import { drawSamplePhotos } from './sample-photos';
 import { SAMPLE_PROJECTS, type SampleProject } from './sample-projects';
 import { getOffsetDate, shiftClock } from './sample-time';
+import { localizeSample } from './sample-units';
 
 const MINUTES_PER_HEAT = 5;
 
 /** Returns each project's id by its name. */
 export async function seedSampleJournal(services: Services): Promise<Map<string, string>> {
   const projectIds = new Map<string, string>();
-  for (const sample of SAMPLE_PROJECTS) {
+  for (const sample of localizeSample(services, SAMPLE_PROJECTS)) {
     const deadline =
       sample.deadlineDayOffset === undefined
         ? null
@@ -61,7 +62,7 @@ async function seedProjectHistory(
     await createHeatTreatment(services, {
       ...defaults,
       date,
-      steps: steel ? getLibrarySchedule(steel, 'metric') : [],
+      steps: steel ? getLibrarySchedule(steel, services.locale.unitSystem) : [],
       readings: [],
       note: '',
       ...heatTreatment,

@@ -15,6 +15,22 @@ export async function saveScreenshot(page, name) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`));
   expect.soft(findings, `Accessibility of ${name}`).toEqual([]);
+  expect.soft(await listSmallTargets(page), `Small targets of ${name}`).toEqual([]);
+}
+
+/** Leaves out links, which stand inside sentences. */
+function listSmallTargets(page) {
+  const roleSelectors = ['button', 'radio', 'checkbox', 'tab', 'switch', 'slider'].map(
+    (role) => `[role=${role}]`,
+  );
+  const controls = page
+    .locator(['input', 'textarea', ...roleSelectors].join())
+    .filter({ visible: true });
+  return controls.evaluateAll((elements) =>
+    elements
+      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 48)
+      .map((element) => element.ariaLabel ?? element.textContent),
+  );
 }
 
 export async function scrollDown(page, distance = 650) {

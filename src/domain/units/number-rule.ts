@@ -75,6 +75,8 @@ export function describeParseError(
       return 'That unit does not fit here. Type the number alone.';
     case 'zero_denominator':
       return 'A fraction cannot have 0 below the line.';
+    case 'improper_fraction':
+      return 'Put a space after the whole number, as in 1 1/2.';
     case 'fraction_without_unit':
       return quantity === LENGTH
         ? 'A fraction needs an inch mark, as in 1/4".'

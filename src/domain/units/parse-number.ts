@@ -1,7 +1,11 @@
 import type { DecimalSeparator } from './units';
 
 export type InvalidCause =
-  'not_a_number' | 'unknown_unit' | 'zero_denominator' | 'fraction_without_unit';
+  | 'not_a_number'
+  | 'unknown_unit'
+  | 'zero_denominator'
+  | 'fraction_without_unit'
+  | 'improper_fraction';
 
 export type ParseError =
   | { error: 'empty' }

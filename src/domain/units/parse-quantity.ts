@@ -2,20 +2,24 @@ import type { ParseResult } from './parse-number';
 import { createUnitSizes, normalizeTypedText, parseTerms } from './parse-terms';
 import { convertToCelsius, MM_PER_INCH, type UnitOptions, type UnitSystem } from './units';
 
+const INCH_UNITS = ['"', 'in', 'inch', 'inches'];
+const FOOT_UNITS = ["'", 'ft', 'foot', 'feet'];
+
 /** Returns millimetres. */
 export function parseLength(text: string, options: UnitOptions): ParseResult {
   const isImperial = options.unitSystem === 'imperial';
   return parseTerms(normalizeTypedText(text), {
     decimalSeparator: options.decimalSeparator,
     // German stock lists write 16 mm by 8 mm as `16/8`.
-    isFractionAllowed: (unit) => unit !== 'mm' && (unit !== '' || isImperial),
+    isFractionAllowed: (unit) =>
+      unit === '' ? isImperial : [...INCH_UNITS, ...FOOT_UNITS].includes(unit),
     unitSizes: createUnitSizes([
       [isImperial ? MM_PER_INCH : 1, ['']],
       [1, ['mm']],
       [10, ['cm']],
       [1000, ['m']],
-      [MM_PER_INCH, ['"', 'in', 'inch', 'inches']],
-      [304.8, ["'", 'ft', 'foot', 'feet']],
+      [MM_PER_INCH, INCH_UNITS],
+      [304.8, FOOT_UNITS],
     ]),
   });
 }
@@ -59,16 +63,20 @@ export function parseDuration(text: string, options: UnitOptions): ParseResult {
   });
 }
 
-/** Returns cents. The user's own currency symbol may stand on either side. */
+/** Returns cents. The user's own currency symbol may stand on either side, or as the decimal separator: `12€50`. */
 export function parseMoney(
   text: string,
   options: UnitOptions,
   currencySymbol: string,
 ): ParseResult {
   const amountText = normalizeTypedText(text)
-    .replace(normalizeTypedText(currencySymbol), '')
+    // The generic currency sign spares escaping currencySymbol in the patterns.
+    .replace(normalizeTypedText(currencySymbol), '¤')
+    .replace(/(\d) ?¤ ?(\d\d)$/, '$1.$2')
+    .replace(/^(-?) ?¤|¤$/, '$1')
     .trim()
-    .replace(/[.,]-$/, '');
+    // `1.250,-` is 1.250,00.
+    .replace(/([.,])-+$/, (_, separator: string) => `${separator}00`);
   return parseTerms(amountText, {
     decimalSeparator: options.decimalSeparator,
     unitSizes: createUnitSizes([[100, ['']]]),

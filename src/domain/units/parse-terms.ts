@@ -13,20 +13,27 @@ const UNIT = String.raw`([^\d., /-][^\d., -]*)`;
 /** An optional sign, then one or two terms: `-95`, `3/16 in`, `4'-6"`, `1 h 30 min`. */
 const TERMS = new RegExp(`^([+-]?) ?${NUMBER}(?: ?${UNIT}(?:[ -]*${NUMBER} ?${UNIT})?)?$`);
 
+const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e]/g;
+
 /** Replaces the typographic characters that phone keyboards and pasted text produce. */
 export function normalizeTypedText(text: string): string {
-  return text
-    .replace(/[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+⁄/g, ' $&')
-    .replace(/[′‘’´]/g, "'")
-    .replace(/[″“”„]|''/g, '"')
-    .replace(/[º˚]/g, '°')
-    .normalize('NFKC')
-    .replaceAll('⁄', '/')
-    .replace(/[−‐–—]/g, '-')
-    .toLowerCase()
-    .replace(/([a-z])\.(?!\d)/g, '$1')
-    .replace(/\s+/g, ' ')
-    .trim();
+  return (
+    text
+      .replace(INVISIBLE_MARKS, '')
+      .replace(/[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+⁄/g, ' $&')
+      // NFKC would turn `12²`, a 12 mm square bar, into 122.
+      .replace(/(\d)([²³])/g, '$1^$2')
+      .replace(/[′‘’´]/g, "'")
+      .replace(/[″“”„]|''/g, '"')
+      .replace(/[º˚]/g, '°')
+      .normalize('NFKC')
+      .replaceAll('⁄', '/')
+      .replace(/[−‐–—]/g, '-')
+      .toLowerCase()
+      .replace(/([a-z])\.(?!\d)/g, '$1')
+      .replace(/\s+/g, ' ')
+      .trim()
+  );
 }
 
 /** Parses normalized text as a signed sum of number-and-unit terms, in the stored unit. */
@@ -61,7 +68,14 @@ function parseTerm(numberText: string, unit: string, syntax: QuantitySyntax): Pa
   if (numberText.includes('/') && !isFractionAllowed) {
     return { error: 'invalid', cause: 'fraction_without_unit' };
   }
+  if (isMissingSpace(numberText)) return { error: 'invalid', cause: 'improper_fraction' };
   return { value: Big(result.value).times(unitSize).toNumber() };
+}
+
+/** Detects `11/2` typed for `1 1/2`. Other denominators pass, since `15/1` is a prefix of `15/16`. */
+function isMissingSpace(numberText: string): boolean {
+  const fraction = /^(\d{2,})\/(2|4|8|16|32|64)$/.exec(numberText);
+  return fraction !== null && Number(fraction[1]) > Number(fraction[2]);
 }
 
 export function createUnitSizes(units: [size: number, names: string[]][]): Map<string, number> {

@@ -20,6 +20,7 @@ describe('parseLength', () => {
     ['1 1/2"', 38.1],
     ['1½', 38.1],
     ['1³⁄₁₆', 30.1625],
+    ['11/16', 17.4625],
     ['.187', 4.7498],
     ['6mm', 6],
     [`4' 6"`, 1371.6],
@@ -47,6 +48,8 @@ describe('parseLength', () => {
   test.each([
     ['16/8', 'fraction_without_unit'],
     ['16/8 mm', 'fraction_without_unit'],
+    ['16/8 cm', 'fraction_without_unit'],
+    ['12²', 'not_a_number'],
     ['abc', 'not_a_number'],
     ['1/0"', 'zero_denominator'],
     ['4 kg', 'unknown_unit'],
@@ -67,6 +70,17 @@ describe('parseLength', () => {
       decimalValue: 1.5,
       thousandsValue: 1500,
     });
+  });
+
+  test.each(['11/2', '13/8"', '23/16 in'])(
+    'rejects %s, a mixed number without its space',
+    (text) => {
+      expect(parseLength(text, IMPERIAL)).toEqual({ error: 'invalid', cause: 'improper_fraction' });
+    },
+  );
+
+  test('ignores the invisible marks of pasted text', () => {
+    expect(parseLength('\u202a12,5\u200b mm\u202c', METRIC)).toEqual({ value: 12.5 });
   });
 
   test('reports blank text as empty', () => {
@@ -109,9 +123,17 @@ test.each([
   ['€19.99', 1999],
   ['12,- €', 1200],
   ['1.250,00', 125000],
+  ['1.250,-', 125000],
+  ['12,--', 1200],
+  ['12€50', 1250],
+  ['-€5', -500],
   ['-5', -500],
 ])('parseMoney reads %s as %d cents', (text, value) => {
   expect(parseMoney(text, METRIC, '€')).toEqual({ value });
+});
+
+test('parseMoney does not join the digits around a currency symbol', () => {
+  expect(parseMoney('2€5', METRIC, '€')).toMatchObject({ error: 'invalid' });
 });
 
 test('parsePlainNumber accepts the unit of its field', () => {

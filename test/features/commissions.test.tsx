@@ -5,6 +5,7 @@ import { getWorkshopDetails, saveWorkshopDetails } from '../../src/services/work
 import { createLine, createPaymentInput, VAT, WORKSHOP } from '../support/commission-fixtures';
 import { seedForgingSession, seedProject } from '../support/journal-fixtures';
 import { fillFields, pressButton, pressControl, renderApp, screen } from '../support/render-app';
+import { seedBar } from '../support/shop-fixtures';
 import { countRows, createTestDevice, GERMAN_LOCALE } from '../support/test-device';
 
 let device;
@@ -68,6 +69,26 @@ describe('a new estimate', () => {
       name: 'VAT',
       ratePercent: 7.7,
     });
+  });
+});
+
+describe('an estimate that a bar cut started with 9.00 of steel', () => {
+  beforeEach(async () => {
+    await renderApp(services, `/inventory/${await seedBar(services)}`);
+    await pressButton('Cut a piece');
+    await fillFields({ Name: 'Hunter', 'Length to cut': '300' });
+    await pressControl('checkbox', 'Add the steel cost');
+    await pressButton('Cut and start the piece');
+    await pressControl('tab', 'Client');
+  });
+
+  test('has the tax of the workshop', () => {
+    expect(screen.getByText('0,00 € paid of 10,71 €')).toBeOnTheScreen();
+  });
+
+  test('does not offer the same steel again', async () => {
+    await pressButton('Edit estimate');
+    expect(screen.queryByText('Add steel')).not.toBeOnTheScreen();
   });
 });
 

@@ -2,7 +2,7 @@ import { calculateStockMassGrams } from '../bar-stock';
 import type { EstimateLineDraft } from '../estimate';
 import { calculateFuelCostCents, type FuelRate } from '../fuel-rate';
 import { sumSessionMinutes } from '../projects/forging-session';
-import { getSteelName } from '../steels/steel-choice';
+import { getSteelName, type SteelChoice } from '../steels/steel-choice';
 import { findSteel } from '../steels/steel-library';
 import { LARGE_MASS_UNITS } from '../units/mass';
 import type { UnitSystem } from '../units/units';
@@ -24,6 +24,12 @@ export function getLineSuggestions(
   ];
 }
 
+/** A bar cut labels its line the same way, which hides the suggestion for the same steel. */
+export function getSteelLineLabel(steel: SteelChoice): string {
+  const steelName = getSteelName(steel);
+  return steelName === '' ? 'Steel' : `Steel, ${steelName}`;
+}
+
 function createLabourLine({ sessions, workshop }: Commission): EstimateLineDraft {
   return {
     kind: 'labour',
@@ -41,11 +47,10 @@ function createSteelLine(
   const { symbol, sizeGrams } = LARGE_MASS_UNITS[unitSystem];
   const densityGramsPerCm3 = findSteel(project.steel.id)?.densityGramsPerCm3;
   const massGrams = calculateStockMassGrams(project.stockShape, project.stock, densityGramsPerCm3);
-  const steelName = getSteelName(project.steel);
   const centsPerGram = workshop.steelPriceCentsPerGram;
   return {
     kind: 'material',
-    label: steelName === '' ? 'Steel' : `Steel, ${steelName}`,
+    label: getSteelLineLabel(project.steel),
     quantity: roundQuantity((massGrams ?? 0) / sizeGrams, 3),
     unit: symbol,
     unitCostCents:

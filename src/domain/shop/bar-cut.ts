@@ -1,7 +1,9 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { getSteelLineLabel } from '../commissions/line-suggestions';
 import { LENGTH_RULE } from '../dimensions';
 import { EMPTY_PROJECT_INPUT, projectFieldsSchema, type ProjectInput } from '../projects/project';
+import { findSteel } from '../steels/steel-library';
 import { createRequiredNumberSchema } from '../units/number-rule';
 import { getItemName, type ItemInput } from './inventory-item';
 
@@ -17,12 +19,16 @@ const barCutFieldsSchema = projectFieldsSchema.pick({ name: true, type: true }).
 export type BarCutDraft = z.input<typeof barCutFieldsSchema>;
 export type BarCutInput = z.output<typeof barCutFieldsSchema>;
 
-export const EMPTY_BAR_CUT_DRAFT: BarCutDraft = {
-  name: '',
-  type: EMPTY_PROJECT_INPUT.type,
-  lengthMm: null,
-  shouldAddEstimateLine: false,
-};
+/** A steel that cannot harden starts as ornamental work, whose stages have no heat treatment. */
+export function createBarCutDraft({ steel }: ItemInput): BarCutDraft {
+  const isLowCarbon = findSteel(steel.id)?.hardening === null;
+  return {
+    name: '',
+    type: isLowCarbon ? 'ornamental' : EMPTY_PROJECT_INPUT.type,
+    lengthMm: null,
+    shouldAddEstimateLine: false,
+  };
+}
 
 /** `priceCents` is the part's share of the bar's price, by length. */
 type BarPart = { lengthMm: number; priceCents: number | null };
@@ -100,7 +106,6 @@ export function buildCutProjectInput(
   { piece }: BarCut,
   input: BarCutInput,
 ): ProjectInput {
-  const barName = getItemName(bar);
   const millHeatText = bar.millHeatNumber === '' ? '' : `, mill heat ${bar.millHeatNumber}`;
   return {
     ...EMPTY_PROJECT_INPUT,
@@ -109,13 +114,13 @@ export function buildCutProjectInput(
     steel: bar.steel,
     stockShape: bar.stockShape,
     stock: { ...bar.stock, lengthMm: piece.lengthMm },
-    notes: `Cut from ${barName}${millHeatText}.`,
+    notes: `Cut from ${getItemName(bar)}${millHeatText}.`,
     estimateLines:
       input.shouldAddEstimateLine && piece.priceCents !== null
         ? [
             {
               kind: 'material',
-              label: barName,
+              label: getSteelLineLabel(bar.steel),
               quantity: 1,
               unit: '',
               unitCostCents: piece.priceCents,

@@ -1,3 +1,4 @@
+import { getWorkshopTax } from '../../domain/commissions/workshop-details';
 import {
   applyBarCut,
   type BarCutInput,
@@ -5,11 +6,18 @@ import {
   planBarCut,
 } from '../../domain/shop/bar-cut';
 import type { Services } from '../services';
+import { getWorkshopDetails } from '../workshop-details';
+import { replaceEstimateTax } from './client-details';
 import { insertItem, selectRequiredItem, updateItemRow } from './inventory-items';
 import { insertProject } from './projects';
 
 /** Shortens one bar and creates a project from the piece, in one transaction. Returns the project's id. */
-export function cutBar(services: Services, itemId: string, input: BarCutInput): Promise<string> {
+export async function cutBar(
+  services: Services,
+  itemId: string,
+  input: BarCutInput,
+): Promise<string> {
+  const tax = getWorkshopTax(await getWorkshopDetails(services));
   return services.database.runTransaction(async (transaction) => {
     const bar = await selectRequiredItem(transaction, itemId);
     const cut = planBarCut(bar, input.lengthMm);
@@ -21,6 +29,12 @@ export function cutBar(services: Services, itemId: string, input: BarCutInput): 
     const { updatedBar, offcut } = applyBarCut(bar, cut);
     await updateItemRow(transaction, itemId, updatedBar);
     if (offcut !== null) await insertItem(transaction, services, offcut);
-    return insertProject(transaction, services, buildCutProjectInput(bar, cut, input));
+    const projectId = await insertProject(
+      transaction,
+      services,
+      buildCutProjectInput(bar, cut, input),
+    );
+    if (input.shouldAddEstimateLine) await replaceEstimateTax(transaction, projectId, tax);
+    return projectId;
   });
 }

@@ -1,4 +1,4 @@
-import { applyBarCut, planBarCut } from '../../../src/domain/shop/bar-cut';
+import { applyBarCut, createBarCutDraft, planBarCut } from '../../../src/domain/shop/bar-cut';
 import { BAR } from '../../support/shop-fixtures';
 
 function cutLength(bar, lengthMm) {
@@ -66,4 +66,12 @@ test.each([
   ['a bar with no length', { stock: { ...BAR.stock, lengthMm: null } }],
 ])('refuses to cut 300 mm from %s', (_description, fields) => {
   expect(planBarCut({ ...BAR, ...fields }, 300)).toBeNull();
+});
+
+test.each([
+  ['s235jr', 'ornamental'],
+  ['1084', 'knife'],
+  [null, 'knife'],
+])('a cut from steelId=%s defaults to type=%s', (id, expectedType) => {
+  expect(createBarCutDraft({ ...BAR, steel: { id, text: '' } }).type).toBe(expectedType);
 });

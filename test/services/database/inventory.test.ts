@@ -40,7 +40,7 @@ describe('cutBar', () => {
 
   test.each([
     [false, []],
-    [true, [{ label: '1084 flat bar', quantity: 1, unitCostCents: 900 }]],
+    [true, [{ label: 'Steel, 1084', quantity: 1, unitCostCents: 900 }]],
   ])(
     'with shouldAddEstimateLine=%s, the estimate is %j',
     async (shouldAddEstimateLine, expectedLines) => {

@@ -9,8 +9,8 @@ import { RecordLoader } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { useServiceMutation } from '../../../context/service-queries';
 import {
+  createBarCutDraft,
   createBarCutSchema,
-  EMPTY_BAR_CUT_DRAFT,
   getCuttableLengthMm,
 } from '../../../domain/shop/bar-cut';
 import type { InventoryItem } from '../../../domain/shop/inventory-item';
@@ -33,7 +33,7 @@ export function BarCutScreen(): ReactNode {
 function BarCutForm({ bar }: { bar: InventoryItem }): ReactNode {
   const form = useForm({
     resolver: zodResolver(createBarCutSchema(bar)),
-    defaultValues: EMPTY_BAR_CUT_DRAFT,
+    defaultValues: createBarCutDraft(bar),
   });
   const saveCut = useServiceMutation(cutBar);
   return (

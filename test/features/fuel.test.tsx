@@ -14,6 +14,16 @@ test('the fuel tool opens on the saved rate', async () => {
   expect(screen.getByLabelText('Burns')).toHaveDisplayValue('1.5');
 });
 
+test('the bottle fields open on the saved rate', async () => {
+  const { services } = await createTestDevice();
+  await saveFuelRate(services, { fuel: 'propane', unitsPerHour: 1.5, unitPriceCents: 400 });
+  await renderApp(services, '/tools/fuel');
+
+  await pressControl('radio', 'By the bottle');
+
+  expect(screen.getByLabelText(/^Fuel cost: .18\.00$/)).toBeOnTheScreen();
+});
+
 test('a rate worked out from a bottle is saved', async () => {
   const { services } = await createTestDevice();
   await renderApp(services, '/tools/fuel');

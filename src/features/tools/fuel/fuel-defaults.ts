@@ -1,7 +1,6 @@
 import type { Fuel, FuelRate } from '../../../domain/fuel-rate';
 import type { FuelInput } from '../../../domain/tools/fuel-cost';
 import { getFuelRules } from '../../../domain/tools/fuel-rules';
-import { LARGE_MASS_UNITS } from '../../../domain/units/mass';
 import type { UnitSystem } from '../../../domain/units/units';
 
 /** In the units that its system shows, so that every default is a round figure. */
@@ -39,12 +38,14 @@ export function getDefaultFuelInput(
     unitsPerHour: amountPerHour * amountUnits[unitSystem].size,
     unitPriceCents: priceCents / priceUnits[unitSystem].size,
   };
+  const rate = savedRate?.fuel === fuel ? savedRate : exampleRate;
+  const containerMassKg = containerAmount * amountUnits[unitSystem].size;
   return {
-    ...(savedRate?.fuel === fuel ? savedRate : exampleRate),
+    ...rate,
     method: 'rate',
-    containerMassGrams: containerAmount * LARGE_MASS_UNITS[unitSystem].sizeGrams,
-    containerPriceCents: containerAmount * priceCents,
-    containerMinutes: (60 * containerAmount) / amountPerHour,
+    containerMassGrams: containerMassKg * 1000,
+    containerPriceCents: Math.round(containerMassKg * rate.unitPriceCents),
+    containerMinutes: (60 * containerMassKg) / rate.unitsPerHour,
     durationMinutes: DEFAULT_DURATION_MINUTES,
   };
 }

@@ -19,6 +19,11 @@ export const DEFAULT_DENSITY_GRAMS_PER_CM3 = 7.85;
 /** `widthMm` is the diameter of a round bar and the side of a square one; both ignore `thicknessMm`. */
 export type BarSection = { shape: BarShape; widthMm: number; thicknessMm: number };
 
+/** Round and square stock has no thickness field: it is as thick as it is wide. */
+export function applyStockShape(shape: BarShape, stock: Dimensions): Dimensions {
+  return shape === 'flat' ? stock : { ...stock, thicknessMm: stock.widthMm };
+}
+
 export function calculateSectionAreaMm2({ shape, widthMm, thicknessMm }: BarSection): number {
   switch (shape) {
     case 'flat':

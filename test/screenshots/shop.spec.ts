@@ -24,6 +24,16 @@ test('first item', async ({ page }) => {
   await saveScreenshot(page, 'shop-item-long-name');
 });
 
+test('a bar without a length', async ({ page }) => {
+  await page.goto('/inventory/new');
+  await pressButton(page, 'Save item');
+  await saveScreenshot(page, 'shop-bar-without-length');
+  await page.goto(`${page.url()}/cuts/new`);
+  await saveScreenshot(page, 'shop-nothing-to-cut');
+  await page.goto('/shop');
+  await saveScreenshot(page, 'shop-all-in-order');
+});
+
 test('inventory', async ({ page }) => {
   await page.goto('/shop?sample');
   await saveScreenshot(page, 'shop');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BAR_SHAPE_LABELS, BAR_SHAPES } from '../bar-stock';
+import { applyStockShape, BAR_SHAPE_LABELS, BAR_SHAPES } from '../bar-stock';
 import { createDimensionsSchema, EMPTY_DIMENSIONS, LENGTH_RULE } from '../dimensions';
 import { EMPTY_STEEL_CHOICE, getSteelName, steelChoiceSchema } from '../steels/steel-choice';
 import { createNumberSchema, type NumberRule } from '../units/number-rule';
@@ -93,9 +93,7 @@ function resetHiddenFields(input: ItemInput): ItemInput {
   if (!isBarStock(input)) {
     return { ...input, steel: EMPTY_STEEL_CHOICE, stock: EMPTY_DIMENSIONS, millHeatNumber: '' };
   }
-  const { stock, stockShape } = input;
-  const thicknessMm = stockShape === 'flat' ? stock.thicknessMm : stock.widthMm;
-  return { ...input, size: '', stock: { ...stock, thicknessMm } };
+  return { ...input, size: '', stock: applyStockShape(input.stockShape, input.stock) };
 }
 
 export function isBarStock({ category }: Pick<ItemInput, 'category'>): boolean {

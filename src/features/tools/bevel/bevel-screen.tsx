@@ -46,7 +46,6 @@ export function BevelScreen(): ReactNode {
         <ChoiceInput
           label="Grind"
           isLabelHidden
-
           options={GRIND_LABELS}
           value={input.grind}
           onChange={(grind) => updateInput({ grind })}

@@ -1,15 +1,9 @@
 import type { Steel } from '../../../domain/steels/steel';
-import { findSteel } from '../../../domain/steels/steel-library';
+import { getSteel } from '../../../domain/steels/steel-library';
 import type { Bar } from '../../../domain/tools/steel-mass';
 import { MM_PER_INCH } from '../../../domain/units/units';
 
-export const DEFAULT_STEEL: Steel = getLibrarySteel('1084');
-
-export function getLibrarySteel(steelId: string): Steel {
-  const steel = findSteel(steelId);
-  if (steel === null) throw new Error(`Unknown steelId=${steelId}`);
-  return steel;
-}
+export const DEFAULT_STEEL: Steel = getSteel('1084');
 
 /** Returns millimetres, without the float error that would make two equal sizes differ. */
 export function convertInches(inches: number): number {

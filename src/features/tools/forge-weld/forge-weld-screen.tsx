@@ -6,6 +6,7 @@ import { Screen } from '../../../components/screen';
 import { createScreenStore } from '../../../context/screen-store';
 import { useFormatter } from '../../../context/use-formatter';
 import type { Steel } from '../../../domain/steels/steel';
+import { getSteel } from '../../../domain/steels/steel-library';
 import {
   explainUnweldableSteels,
   FLUX_LABELS,
@@ -15,14 +16,14 @@ import {
   selectFlux,
 } from '../../../domain/tools/forge-weld';
 import { getHeatColourName } from '../../../domain/tools/heat-colours';
-import { DEFAULT_STEEL, getLibrarySteel } from '../calculator/default-inputs';
+import { DEFAULT_STEEL } from '../calculator/default-inputs';
 import { ResultCard } from '../calculator/result-card';
 import { SteelPickerRow } from '../calculator/steel-picker-row';
 import { WeldWindowChart } from './weld-window-chart';
 
 const useWeldSteels = createScreenStore({
   firstSteel: DEFAULT_STEEL,
-  secondSteel: getLibrarySteel('15n20'),
+  secondSteel: getSteel('15n20'),
 });
 
 export function ForgeWeldScreen(): ReactNode {

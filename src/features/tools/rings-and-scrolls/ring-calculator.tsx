@@ -4,16 +4,12 @@ import { Card } from '../../../components/card';
 import { ChoiceInput } from '../../../components/form/choice-field';
 import { FieldRow } from '../../../components/form/field-frame';
 import { NumberInput } from '../../../components/form/number-input';
-import { useFormatter } from '../../../context/use-formatter';
-import { getResultLengthParts } from '../../../domain/tools/format-sizes';
 import { SIZE_OR_ZERO_RULE, SIZE_RULE } from '../../../domain/tools/input-rules';
 import { calculateRing } from '../../../domain/tools/ring';
-import { CalculatorScreen } from '../calculator/calculator-screen';
 import { createCalculatorHook } from '../calculator/calculator-state';
-import { getCutLengthAnswer } from '../calculator/cut-length-answer';
 import { convertInches } from '../calculator/default-inputs';
-import { ResultCard } from '../calculator/result-card';
 import { RingDrawing } from './ring-drawing';
+import { ShapeScreen } from './shape-screen';
 
 const SIDE_LABELS = { inside: 'Inside', outside: 'Outside' };
 
@@ -27,33 +23,17 @@ const useRing = createCalculatorHook(calculateRing, {
   },
 });
 
-export function RingCalculator({
-  title,
-  shapeChoice,
-}: {
-  title: string;
-  shapeChoice: ReactNode;
-}): ReactNode {
-  const { options } = useFormatter();
+export function RingCalculator(): ReactNode {
   const { input, result, updateInput, bindNumber } = useRing();
-  const answer = getCutLengthAnswer(result?.cutLengthMm, options);
   return (
-    <CalculatorScreen title={title} answer={answer}>
-      <ResultCard
-        answer={answer}
-        drawing={result && <RingDrawing ring={result} />}
-        stats={[
-          {
-            label: 'Inside diameter',
-            ...(result && getResultLengthParts(result.insideDiameterMm, options)),
-          },
-          {
-            label: 'Outside diameter',
-            ...(result && getResultLengthParts(result.outsideDiameterMm, options)),
-          },
-        ]}
-      />
-      {shapeChoice}
+    <ShapeScreen
+      cutLengthMm={result?.cutLengthMm}
+      drawing={result && <RingDrawing ring={result} />}
+      lengthsMmByLabel={{
+        'Inside diameter': result?.insideDiameterMm,
+        'Outside diameter': result?.outsideDiameterMm,
+      }}
+    >
       <Card>
         <ChoiceInput
           label="Measured"
@@ -76,6 +56,6 @@ export function RingCalculator({
         tone="textSecondary"
         message="For a forge-welded joint, add about one bar thickness. For flat bar bent on edge, give its width as the thickness."
       />
-    </CalculatorScreen>
+    </ShapeScreen>
   );
 }

@@ -4,16 +4,12 @@ import { Card } from '../../../components/card';
 import { ChoiceInput } from '../../../components/form/choice-field';
 import { FieldRow } from '../../../components/form/field-frame';
 import { NumberInput } from '../../../components/form/number-input';
-import { useFormatter } from '../../../context/use-formatter';
-import { getResultLengthParts } from '../../../domain/tools/format-sizes';
 import { SIZE_OR_ZERO_RULE, SIZE_RULE } from '../../../domain/tools/input-rules';
 import { calculateScroll, SPIRAL_LABELS, TURN_COUNT_RULE } from '../../../domain/tools/scroll';
-import { CalculatorScreen } from '../calculator/calculator-screen';
 import { createCalculatorHook } from '../calculator/calculator-state';
-import { getCutLengthAnswer } from '../calculator/cut-length-answer';
 import { convertInches } from '../calculator/default-inputs';
-import { ResultCard } from '../calculator/result-card';
 import { ScrollDrawing } from './scroll-drawing';
+import { ShapeScreen } from './shape-screen';
 
 const useScroll = createCalculatorHook(calculateScroll, {
   metric: {
@@ -34,33 +30,17 @@ const useScroll = createCalculatorHook(calculateScroll, {
   },
 });
 
-export function ScrollCalculator({
-  title,
-  shapeChoice,
-}: {
-  title: string;
-  shapeChoice: ReactNode;
-}): ReactNode {
-  const { options } = useFormatter();
+export function ScrollCalculator(): ReactNode {
   const { input, result, updateInput, bindNumber } = useScroll();
-  const answer = getCutLengthAnswer(result?.cutLengthMm, options);
   return (
-    <CalculatorScreen title={title} answer={answer}>
-      <ResultCard
-        answer={answer}
-        drawing={result && <ScrollDrawing input={input} scroll={result} />}
-        stats={[
-          {
-            label: 'In the curl',
-            ...(result && getResultLengthParts(result.curledLengthMm, options)),
-          },
-          {
-            label: 'Left straight',
-            ...(result && getResultLengthParts(input.tailLengthMm, options)),
-          },
-        ]}
-      />
-      {shapeChoice}
+    <ShapeScreen
+      cutLengthMm={result?.cutLengthMm}
+      drawing={result && <ScrollDrawing input={input} scroll={result} />}
+      lengthsMmByLabel={{
+        'In the curl': result?.curledLengthMm,
+        'Left straight': result ? input.tailLengthMm : undefined,
+      }}
+    >
       <Card>
         <ChoiceInput
           label="Spiral"
@@ -87,6 +67,6 @@ export function ScrollCalculator({
         tone="textSecondary"
         message="Drawing the end to a taper lengthens the bar, so measure after tapering. For a C or an S scroll, add the two halves."
       />
-    </CalculatorScreen>
+    </ShapeScreen>
   );
 }

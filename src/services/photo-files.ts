@@ -1,15 +1,20 @@
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { getStoredPhotoSize } from '../domain/projects/photo';
 import { listUndoPhotoFileNames } from './database/backup-state';
 import { listPhotoFileNames } from './database/photos';
 import type { StoragePath } from './interfaces/file-storage';
 import { type Preference, readPreference, writePreference } from './preferences';
+import { listRetainedPhotoFileNames, retainPhotoFiles } from './retained-photos';
 import type { Services } from './services';
 
 export const PHOTO_DIRECTORY = 'document/photos';
 const JPEG_END_MARKER = [0xff, 0xd9];
 const CLEANUP_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 const LAST_CLEANUP_TIME: Preference<number> = { key: 'lastPhotoCleanupTime', schema: z.number() };
+
+/** Held from the write of a photo's file to that of its row, so that no clean-up runs in between. */
+export const photoFileMutex = new Mutex();
 
 export function getPhotoPath(fileName: string): StoragePath {
   return `${PHOTO_DIRECTORY}/${fileName}`;
@@ -45,17 +50,26 @@ export async function deletePhotoFiles(
   );
 }
 
-/** Deletes the files that neither the journal nor "Undo import" needs. */
-export async function deleteUnreferencedPhotoFiles(services: Services): Promise<void> {
+/** Call it for a new database: any existing file then belongs to a lost one. */
+export async function retainExistingPhotoFiles(services: Services): Promise<void> {
+  await retainPhotoFiles(services, await services.fileStorage.listFileNames(PHOTO_DIRECTORY));
+}
+
+/** Keeps the files of the journal and of "Undo import", and the retained ones. */
+export function deleteUnreferencedPhotoFiles(services: Services): Promise<void> {
+  return photoFileMutex.runExclusive(async () =>
+    deletePhotoFiles(services, await listUnreferencedFileNames(services)),
+  );
+}
+
+async function listUnreferencedFileNames(services: Services): Promise<string[]> {
   const storedNames = await services.fileStorage.listFileNames(PHOTO_DIRECTORY);
   const referencedNames = new Set([
     ...(await listPhotoFileNames(services)),
     ...(await listUndoPhotoFileNames(services)),
+    ...(await listRetainedPhotoFileNames(services)),
   ]);
-  await deletePhotoFiles(
-    services,
-    storedNames.filter((fileName) => !referencedNames.has(fileName)),
-  );
+  return storedNames.filter((fileName) => !referencedNames.has(fileName));
 }
 
 /** Deletes the files that an interrupted write left. Runs weekly: it lists every photo. */

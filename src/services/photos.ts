@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { deletePhotoRow, insertPhotoRow } from './database/photos';
-import { deletePhotoFiles, storePhotoFile } from './photo-files';
+import { deletePhotoFiles, photoFileMutex, storePhotoFile } from './photo-files';
 import { type Preference, readPreference, writePreference } from './preferences';
 import type { Services } from './services';
 
@@ -48,7 +48,7 @@ async function savePickedPhotos(
   let failedCount = 0;
   for (const sourceUri of sourceUris) {
     try {
-      await savePhoto(services, projectId, sourceUri);
+      await photoFileMutex.runExclusive(() => savePhoto(services, projectId, sourceUri));
     } catch {
       failedCount += 1;
     }

@@ -2,13 +2,12 @@ import { deleteCachedFiles } from './backup/backup-task';
 import { installChangeTracking } from './backup/change-tracking';
 import { completeReplacement } from './backup/replace-journal';
 import { syncDailyTipNotification } from './notification-settings';
-import { runWeeklyPhotoCleanup } from './photo-files';
+import { retainExistingPhotoFiles, runWeeklyPhotoCleanup } from './photo-files';
 import { recoverPendingPhotos } from './photos';
 import type { Services } from './services';
 import { storeDefaultSettings } from './settings';
 
-/** Next to a new database, existing photo files are the only trace of a lost journal: keep them. */
-const FIRST_LAUNCH_TASKS = [storeDefaultSettings, installChangeTracking];
+const FIRST_LAUNCH_TASKS = [retainExistingPhotoFiles, storeDefaultSettings, installChangeTracking];
 const LATER_LAUNCH_TASKS = [
   completeReplacement,
   installChangeTracking,

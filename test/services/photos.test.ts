@@ -1,6 +1,9 @@
+import { eraseAll } from '../../src/services/backup/erase-all';
 import { listPhotos } from '../../src/services/database/photos';
+import { deleteUnreferencedPhotoFiles } from '../../src/services/photo-files';
 import { addPhotos } from '../../src/services/photos';
 import { startApp } from '../../src/services/startup';
+import { exportArchive, importArchive } from '../support/backups';
 import { seedProject } from '../support/journal-fixtures';
 import {
   createJpegBytes,
@@ -61,9 +64,45 @@ test('start-up deletes only unreferenced photo files', async () => {
   expect([...device.files.keys()]).toEqual(referencedPaths);
 });
 
-test('start-up keeps photo files that it finds next to a new database', async () => {
-  const newDevice = await createUnopenedDevice();
-  newDevice.files.set(ORPHAN_PATH, createJpegBytes('orphan'));
-  await startApp(newDevice.services);
-  expect(newDevice.files.has(ORPHAN_PATH)).toBe(true);
+test('a clean-up keeps a photo whose row is about to be written', async () => {
+  let cleanup;
+  device.onFileChange = async () => {
+    cleanup ??= deleteUnreferencedPhotoFiles(device.services);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  };
+
+  await addPhotos(device.services, projectId, 'library');
+  await cleanup;
+
+  expect(device.files.size).toBe(1);
+});
+
+test('start-up deletes the copies that the photo picker cached', async () => {
+  device.files.set('cache/ImagePicker/original.jpg', createJpegBytes('original'));
+  await startApp(device.services);
+  expect(device.files.size).toBe(0);
+});
+
+describe('a photo file found next to a new database', () => {
+  let newDevice;
+  beforeEach(async () => {
+    newDevice = await createUnopenedDevice();
+    newDevice.files.set(ORPHAN_PATH, createJpegBytes('orphan'));
+    await startApp(newDevice.services);
+  });
+
+  test('survives the next launch', async () => {
+    await startApp(newDevice.services);
+    expect(newDevice.files.has(ORPHAN_PATH)).toBe(true);
+  });
+
+  test('survives the import of an older backup', async () => {
+    await importArchive(newDevice, await exportArchive(device));
+    expect(newDevice.files.has(ORPHAN_PATH)).toBe(true);
+  });
+
+  test('is deleted by eraseAll', async () => {
+    await eraseAll(newDevice.services);
+    expect(newDevice.files.size).toBe(0);
+  });
 });

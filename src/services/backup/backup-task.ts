@@ -4,6 +4,13 @@ import { SHARED_FILES_DIRECTORY, type StoragePath } from '../interfaces/file-sto
 import type { Services } from '../services';
 
 const WORK_DIRECTORY = 'cache/backup';
+/** Expo's modules leave their output here, including each picked photo with its GPS data. */
+const EXPO_CACHE_DIRECTORIES: StoragePath[] = [
+  'cache/DocumentPicker',
+  'cache/ImageManipulator',
+  'cache/ImagePicker',
+  'cache/Print',
+];
 const FILE_COUNT_PER_YIELD = 25;
 
 export type BackupStage = 'reading' | 'hashing' | 'packing' | 'unpacking' | 'moving' | 'writing';
@@ -69,4 +76,5 @@ export async function deleteWorkDirectory(
 export async function deleteCachedFiles({ fileStorage }: Services): Promise<void> {
   await fileStorage.deleteDirectory(SHARED_FILES_DIRECTORY);
   await fileStorage.deleteDirectory(WORK_DIRECTORY);
+  for (const directory of EXPO_CACHE_DIRECTORIES) await fileStorage.deleteDirectory(directory);
 }

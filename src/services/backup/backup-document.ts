@@ -1,6 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 import { z } from 'zod';
 import { BackupError } from '../../domain/backup/backup-error';
+import { selectBackupState } from '../database/backup-state';
 import type { Transaction } from '../database/database';
 import { photos } from '../database/schema/photos';
 import { readPreference } from '../preferences';
@@ -32,18 +33,24 @@ export async function createBackupDocument(
   transaction: Transaction,
   services: Services,
 ): Promise<BackupDocument> {
-  const preferences: Journal['preferences'] = {};
-  for (const preference of BACKUP_PREFERENCES) {
-    preferences[preference.key] = await readPreference(services.preferences, preference);
-  }
+  // While preferences are queued, the store may still hold those of the previous journal.
+  const { pendingPreferences } = await selectBackupState(transaction);
   return {
     format: FORMAT_NAME,
     schemaVersion: SCHEMA_VERSION,
     appVersion: services.appVersion,
     createdAt: new Date(services.getCurrentTime()).toISOString(),
-    preferences,
+    preferences: pendingPreferences ?? (await readBackupPreferences(services)),
     tables: await selectAllRows(transaction),
   };
+}
+
+async function readBackupPreferences(services: Services): Promise<Journal['preferences']> {
+  const preferences: Journal['preferences'] = {};
+  for (const preference of BACKUP_PREFERENCES) {
+    preferences[preference.key] = await readPreference(services.preferences, preference);
+  }
+  return preferences;
 }
 
 export function getPhotoFileNames({ tables }: Journal): string[] {

@@ -6,9 +6,10 @@ import {
 } from '../../domain/backup/manifest';
 import { getLocalDate } from '../../domain/local-date';
 import { selectBackupState, updateBackupState } from '../database/backup-state';
-import { SHARED_FILES_DIRECTORY, type StoragePath } from '../interfaces/file-storage';
+import type { StoragePath } from '../interfaces/file-storage';
 import { getPhotoPath } from '../photo-files';
 import type { Services } from '../services';
+import { createSharedFilePath } from '../shared-file-path';
 import { type BackupDocument, createBackupDocument, getPhotoFileNames } from './backup-document';
 import {
   type BackupTask,
@@ -41,18 +42,14 @@ export async function exportBackup(services: Services, task: BackupTask): Promis
   const photoFiles = await hashExistingPhotos(services, photoNames, task);
 
   const createdAt = Date.parse(document.createdAt);
-  const archiveName = `pritchel-backup-${getLocalDate(createdAt)}.zip`;
-  const archivePath: StoragePath = `${SHARED_FILES_DIRECTORY}/${services.generateId()}/${archiveName}`;
+  const title = `Pritchel backup ${getLocalDate(createdAt)}`;
+  const archivePath = createSharedFilePath(services, title, 'zip');
   const workDirectory = generateWorkDirectoryPath(services);
+  const temporaryPath: StoragePath = `${workDirectory}/archive.zip`;
   try {
     const jsonFiles = await writeJsonFiles(services, workDirectory, document, photoFiles);
-    await packFiles(
-      services,
-      [...jsonFiles, ...photoFiles],
-      `${workDirectory}/${archiveName}`,
-      task,
-    );
-    await services.fileStorage.moveFile(`${workDirectory}/${archiveName}`, archivePath);
+    await packFiles(services, [...jsonFiles, ...photoFiles], temporaryPath, task);
+    await services.fileStorage.moveFile(temporaryPath, archivePath);
   } finally {
     await deleteWorkDirectory(services, workDirectory);
   }

@@ -1,6 +1,6 @@
 import { eraseAll } from '../../../src/services/backup/erase-all';
 import { undoImport } from '../../../src/services/backup/undo-import';
-import { updateSettings } from '../../../src/services/settings';
+import { getSettings, updateSettings } from '../../../src/services/settings';
 import { startApp } from '../../../src/services/startup';
 import { recordTipView } from '../../../src/services/tip-state';
 import {
@@ -107,4 +107,15 @@ test('a setting that is changed after an import survives the next launch', async
   await updateSettings(oldDevice.services, { unitSystem: 'metric' });
   const { preferences } = await readJournal(await reopenDevice(oldDevice));
   expect(preferences.settings.unitSystem).toBe('metric');
+});
+
+test('an export holds the imported preferences that could not be written yet', async () => {
+  const restoredDevice = await createDeviceWithProjects();
+  oldDevice.services.preferences.setItem = () =>
+    Promise.reject(new Error('Injected write failure'));
+  await importArchive(oldDevice, archive);
+
+  await importArchive(restoredDevice, await exportArchive(oldDevice));
+
+  expect(await getSettings(restoredDevice.services)).toMatchObject({ unitSystem: 'imperial' });
 });

@@ -21,6 +21,7 @@ import { formatFullDate, getLocalDate } from '../../domain/local-date';
 import { useBackupStatus, useStoredRecordCounts, useUndoableImport } from './backup-queries';
 import { FailureBanner } from './failure-banner';
 import { ProgressScreen } from './progress-screen';
+import { SaveQuestionScreen } from './save-question-screen';
 import { getStatusHeading } from './status-heading';
 import { TaskHeading } from './task-heading';
 import { useBackupExport } from './use-backup-export';
@@ -29,8 +30,10 @@ export function BackupScreen(): ReactNode {
   const hasArchiver = useServices().archiver !== null;
   const { data: status } = useBackupStatus();
   const countsQuery = useStoredRecordCounts();
-  const { progress, failureMessage, startExport, cancelTask } = useBackupExport();
+  const { progress, failureMessage, sharedBackup, startExport, finishExport, cancelTask } =
+    useBackupExport();
   if (progress) return <ProgressScreen progress={progress} onCancel={cancelTask} />;
+  if (sharedBackup) return <SaveQuestionScreen backup={sharedBackup} onAnswered={finishExport} />;
 
   return (
     <Screen

@@ -14,6 +14,7 @@ import { useBackupStatus, useStoredRecordCounts } from './backup-queries';
 import { FailureBanner } from './failure-banner';
 import { ProgressScreen } from './progress-screen';
 import { RecordCountsCard } from './record-counts-card';
+import { SaveQuestionScreen } from './save-question-screen';
 import { getStatusHeading } from './status-heading';
 import { TaskHeading, type TaskHeadingProps } from './task-heading';
 import { useBackupExport } from './use-backup-export';
@@ -43,6 +44,10 @@ export function DiscardReviewScreen({
   const exportTask = useBackupExport();
   if (exportTask.progress)
     return <ProgressScreen progress={exportTask.progress} onCancel={exportTask.cancelTask} />;
+  if (exportTask.sharedBackup)
+    return (
+      <SaveQuestionScreen backup={exportTask.sharedBackup} onAnswered={exportTask.finishExport} />
+    );
 
   async function confirmDiscard(currentCounts: RecordCounts): Promise<void> {
     if (await confirmAction({ ...getConfirmation(currentCounts), isDestructive: true }))

@@ -1,5 +1,5 @@
-import { createContext, type ReactNode, use, useMemo, useRef, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { createContext, type ReactNode, use, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { Sheet } from '../sheet';
 import {
   type Confirmation,
@@ -7,6 +7,7 @@ import {
   type MenuAction,
   MenuContent,
 } from './dialog-content';
+import { createDialogStore, type Dialog } from './dialog-store';
 
 /**
  * Each dialog reports only after its sheet has closed, because iOS cannot present a sheet, a
@@ -18,41 +19,13 @@ export type Dialogs = {
   showMenu: (title: string, actions: MenuAction[]) => void;
 };
 
-type Dialog = {
-  title: string;
-  renderContent: (close: (onClosed: () => void) => void) => ReactNode;
-  onCancel?: () => void;
-};
-
 const DialogContext = createContext<Dialogs | null>(null);
 
 /** Wraps each screen: iOS presents a sheet only from the screen that is in front. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
-  const [dialog, setDialog] = useState<Dialog | null>(null);
-  const [isOpen, setIsOpen] = useState(false);
-  const onClosedRef = useRef<(() => void) | undefined>(undefined);
-  const dialogs = useMemo(
-    () =>
-      createDialogs((nextDialog) => {
-        Keyboard.dismiss();
-        setDialog(nextDialog);
-        setIsOpen(true);
-      }),
-    [],
-  );
-
-  function startClosing(onClosed?: () => void): void {
-    if (!isOpen) return;
-    onClosedRef.current = onClosed;
-    setIsOpen(false);
-    if (Platform.OS === 'android') finishClosing();
-  }
-
-  function finishClosing(): void {
-    const onClosed = onClosedRef.current;
-    onClosedRef.current = undefined;
-    onClosed?.();
-  }
+  const [store] = useState(createDialogStore);
+  const { dialog, phase, openDialog, startClosing, finishClosing } = useStore(store);
+  const dialogs = useMemo(() => createDialogs(openDialog), [openDialog]);
 
   return (
     <DialogContext value={dialogs}>
@@ -60,25 +33,15 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       {dialog && (
         <Sheet
           title={dialog.title}
-          isOpen={isOpen}
+          isOpen={phase === 'open'}
           onClose={() => startClosing(dialog.onCancel)}
           onDismiss={finishClosing}
         >
-          <DialogBody dialog={dialog} onClose={startClosing} />
+          {dialog.renderContent(startClosing)}
         </Sheet>
       )}
     </DialogContext>
   );
-}
-
-function DialogBody({
-  dialog,
-  onClose,
-}: {
-  dialog: Dialog;
-  onClose: (onClosed: () => void) => void;
-}): ReactNode {
-  return dialog.renderContent(onClose);
 }
 
 function createDialogs(openDialog: (dialog: Dialog) => void): Dialogs {

@@ -9,6 +9,7 @@ import { Row } from './layout';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
 import { MIN_TARGET_SIZE, SPACING } from './theme';
+import { useFocusGuard } from './use-focus-guard';
 
 export type ScreenHeaderProps = {
   variant: 'tab' | 'stack' | 'modal';
@@ -17,6 +18,7 @@ export type ScreenHeaderProps = {
 };
 
 export function ScreenHeader({ variant, title, actions }: ScreenHeaderProps): ReactNode {
+  const leaveIfFocused = useFocusGuard();
   if (variant === 'tab') {
     return (
       <Row gap="sm" style={styles.header}>
@@ -31,9 +33,9 @@ export function ScreenHeader({ variant, title, actions }: ScreenHeaderProps): Re
   return (
     <Row gap="sm" justify="space-between" style={styles.header}>
       {variant === 'modal' ? (
-        <IconButton icon={X} label="Close" onPress={navigateBack} />
+        <IconButton icon={X} label="Close" onPress={() => leaveIfFocused(navigateBack)} />
       ) : (
-        <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
+        <IconButton icon={ChevronLeft} label="Back" onPress={() => leaveIfFocused(navigateBack)} />
       )}
       {title ? (
         <Text role="heading" weight="semibold" align="center" numberOfLines={1} isFlexible>

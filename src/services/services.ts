@@ -1,4 +1,4 @@
-import type { DeviceLocale } from '../domain/settings';
+import type { DeviceLocale, Settings } from '../domain/settings';
 import type { Database } from './database/database';
 import type { Archiver } from './interfaces/archiver';
 import type { DatePicker } from './interfaces/date-picker';
@@ -37,5 +37,7 @@ export type Services = {
   generateId: () => string;
   playHaptic: (effect: HapticEffect) => void;
   openSystemSettings: () => Promise<void>;
+  /** Themes pickers, share sheets and other system views. Absent where there are none. */
+  setNativeTheme?: (theme: Settings['theme']) => void;
   hideSplashScreen: () => void;
 };

@@ -1,5 +1,12 @@
 import { seedProject } from '../support/journal-fixtures';
-import { pressButton, pressControl, renderApp, screen } from '../support/render-app';
+import {
+  flushUpdates,
+  pressButton,
+  pressControl,
+  renderApp,
+  screen,
+  selectMenuAction,
+} from '../support/render-app';
 import {
   createTestDevice,
   createUnopenedDevice,
@@ -44,4 +51,30 @@ test('the chosen units survive a restart', async () => {
   await renderApp(services, `/projects/${projectId}`);
 
   expect(screen.getByText('No. 1 · 1084 · 8 × 1-1/2 × 3/16 in')).toBeOnTheScreen();
+});
+
+test('the chosen theme reaches system views', async () => {
+  const { services } = await createTestDevice();
+  const setNativeTheme = jest.fn();
+  await renderApp({ ...services, setNativeTheme }, '/settings');
+  await pressControl('radio', 'Light');
+  expect(setNativeTheme).toHaveBeenLastCalledWith('light');
+});
+
+test('a save that ends after its form was closed leaves the screen underneath open', async () => {
+  const { services } = await createTestDevice();
+  const projectId = await seedProject(services);
+  await renderApp(services, `/projects/${projectId}`);
+  await selectMenuAction(/^Edit/);
+  let releaseDatabase;
+  void services.database.runTransaction(
+    () => new Promise((resolve) => (releaseDatabase = resolve)),
+  );
+  await pressButton('Save piece');
+  await pressButton('Close');
+
+  releaseDatabase();
+  await flushUpdates();
+
+  expect(screen).toHavePathname(`/projects/${projectId}`);
 });

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ServiceFunction } from '../../context/service-queries';
 import { navigateBack } from '../navigate-back';
+import { useFocusGuard } from '../use-focus-guard';
 import type { MenuAction } from './dialog-content';
 import { useDialogs } from './dialog-context';
 import { useReportedMutation } from './use-reported-mutation';
@@ -23,6 +24,7 @@ export function useDeleteAction({
 }: DeleteOptions): MenuAction {
   const { confirmAction } = useDialogs();
   const runDeletion = useReportedMutation(deleteRecord);
+  const leaveIfFocused = useFocusGuard();
 
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -31,7 +33,7 @@ export function useDeleteAction({
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await runDeletion())) onDeleted?.();
+    if (isConfirmed && (await runDeletion()) && onDeleted) leaveIfFocused(onDeleted);
   }
 
   return { label: `Delete ${noun}`, icon: Trash, isDestructive: true, onSelect: confirmAndDelete };

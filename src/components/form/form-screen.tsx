@@ -9,6 +9,7 @@ import { useDialogs } from '../dialogs/dialog-context';
 import type { DeleteOptions } from '../dialogs/use-delete-action';
 import { navigateBack } from '../navigate-back';
 import { Screen } from '../screen';
+import { useFocusGuard } from '../use-focus-guard';
 import { useSubmission, WRITE_FAILURE_MESSAGE } from './use-submission';
 
 type FormScreenProps<Values extends FieldValues, Output, Result> = {
@@ -36,12 +37,13 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const { isDirty, errors } = useFormState({ control: form.control });
   const { status, submitOnce } = useSubmission();
   const allowLeaving = useUnsavedInputGuard(isDirty);
+  const leaveIfFocused = useFocusGuard();
   const errorMessage = findFirstErrorMessage(errors);
 
   async function saveAndLeave(values: Output): Promise<void> {
     const result = await onSave(values);
     allowLeaving();
-    onSaved(result);
+    leaveIfFocused(() => onSaved(result));
   }
 
   function leaveDeletedRecord(): void {

@@ -38,6 +38,11 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
     enabled: startupQuery.isSuccess,
   });
   const isLoading = (!hasFonts && !fontError) || (settingsQuery.isPending && !startupQuery.isError);
+  const theme = settingsQuery.data?.theme;
+
+  useEffect(() => {
+    if (theme) services.setNativeTheme?.(theme);
+  }, [theme, services]);
 
   useEffect(() => {
     if (!isLoading) services.hideSplashScreen();

@@ -21,7 +21,8 @@ export function RootStack(): ReactNode {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
-          presentation: FORM_ROUTE_NAME.test(route.name) ? 'fullScreenModal' : 'card',
+          // With an explicit `card`, iOS puts a notification's screen behind an open form.
+          presentation: FORM_ROUTE_NAME.test(route.name) ? 'fullScreenModal' : undefined,
         })}
         screenLayout={({ children }) => <DialogProvider>{children}</DialogProvider>}
       />

@@ -11,6 +11,8 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   return {
     headerShown: false,
     tabBarLabelPosition: 'below-icon',
+    // Five enlarged labels fit neither the bar's height nor its width.
+    tabBarAllowFontScaling: false,
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarBadgeStyle: {

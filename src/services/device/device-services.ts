@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings, openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import * as SplashScreen from 'expo-splash-screen';
+import { Appearance } from 'react-native';
 import { createDatabase } from '../database/database';
 import type { Services } from '../services';
 import { archiver } from './archiver';
@@ -42,6 +43,8 @@ export function createDeviceServices(): Services {
     generateId: randomUUID,
     playHaptic,
     openSystemSettings: openSettings,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     hideSplashScreen: SplashScreen.hide,
   };
 }

@@ -1,5 +1,5 @@
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 
 const MAX_BYTECODE_BYTES = 7_500_000;
@@ -11,6 +11,17 @@ function findBundleFile(platform, extension) {
 
 function listBundledSources(platform) {
   return JSON.parse(readFileSync(findBundleFile(platform, '.map'), 'utf8')).sources;
+}
+
+function listLibraryPermissions() {
+  const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
+  return Object.keys(packages)
+    .map((directory) => `./${directory}/android/src/main/AndroidManifest.xml`)
+    .filter((path) => existsSync(path))
+    .flatMap((path) => [
+      ...readFileSync(path, 'utf8').matchAll(/<uses-permission\s+android:name="([^"]+)"/g),
+    ])
+    .map(([, name = '']) => name.replace('android.permission.', ''));
 }
 
 for (const platform of ['ios', 'android']) {
@@ -51,8 +62,16 @@ test.describe('the release configuration', () => {
   }
 
   test('asks Android only for the permissions in use', () => {
-    expect(listAndroidPermissions({ isBlocked: false })).toEqual([
+    const blockedPermissions = listAndroidPermissions({ isBlocked: true });
+    const permissions = new Set([
+      ...listAndroidPermissions({ isBlocked: false }),
+      ...listLibraryPermissions(),
+    ]);
+    expect([...permissions].filter((name) => !blockedPermissions.includes(name)).sort()).toEqual([
+      'CAMERA',
+      'POST_NOTIFICATIONS',
       'READ_EXTERNAL_STORAGE',
+      'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
@@ -61,6 +80,12 @@ test.describe('the release configuration', () => {
 
   test('removes network access from the merged Android manifest', () => {
     expect(listAndroidPermissions({ isBlocked: true })).toContain('INTERNET');
+  });
+
+  test('removes push messaging from the merged Android manifest', () => {
+    expect(listAndroidPermissions({ isBlocked: true })).toContain(
+      'com.google.android.c2dm.permission.RECEIVE',
+    );
   });
 
   test('asks iOS only for the camera and the photo library', () => {

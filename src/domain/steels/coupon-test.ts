@@ -37,7 +37,7 @@ export const SPARK_TEST: CouponTest<SparkOutcome> = {
 export const QUENCH_TEST: CouponTest<QuenchOutcome> = {
   title: 'Quench, gentlest first',
   instructions:
-    'Heat a coupon a shade past where a magnet lets go, about {830C}, and cool it in air. Grind off the skin and try a sharp file. If it bites, reheat and quench in warm oil, in a metal can with a lid. If it still bites, try water.',
+    'Heat a coupon a shade past where a magnet lets go, about {830C}, and cool it in air. Grind off the skin and try a sharp file. If it bites, reheat and quench in warm oil, in a metal can with a lid. If the oil catches fire, close the lid: never use water on it. If the file still bites, reheat and quench in water.',
   question: 'After which did the file first skate?',
   outcomeLabels: { air: 'Air', oil: 'Oil', water: 'Water', never: 'Never' },
   meanings: {

@@ -7,6 +7,7 @@ import { createTestDevice } from '../../support/test-device';
 test.each([
   ['GYUTO', ['Gyuto']],
   ['muller', ['Gyuto']],
+  ['weiss', ['Gyuto']],
   ['aebl', ['Gyuto']],
   ['aeb-l gyu', ['Gyuto']],
   ['01', ['100% chisel']],
@@ -17,7 +18,7 @@ test.each([
   const { services } = await createTestDevice();
   await seedProject(services, {
     name: 'Gyuto',
-    clientName: 'Müller',
+    clientName: 'Müller-Weiß',
     steel: { id: 'aeb-l', text: '' },
   });
   await seedProject(services, { name: '100% chisel', steel: { id: 'o1', text: '' } });

@@ -32,7 +32,7 @@ export async function createPreviewServices(): Promise<Services> {
     encodeJpeg: encodeJpegInBrowser,
     datePicker: browserDatePicker,
     notifications: createRecordingNotifications(
-      deniedPermissions.includes('notifications') ? 'denied' : 'undetermined',
+      deniedPermissions.includes('notifications') ? 'denied' : 'granted',
     ),
     printToPdf: printInBrowser,
     shareFile: createBrowserSharing(fileStorage),

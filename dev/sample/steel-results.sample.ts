@@ -6,6 +6,7 @@ import { createProject } from '../../src/services/database/projects';
 import type { Services } from '../../src/services/services';
 import { createTemperedReading } from './sample-projects';
 import { getOffsetDate, shiftClock } from './sample-time';
+import { localizeSample } from './sample-units';
 
 const COUPON_AGE_DAYS = 90;
 
@@ -28,18 +29,21 @@ export async function seedSample(services: Services): Promise<void> {
     type: 'other',
   });
   for (const [index, { steel, temperC, hardnessesHrc }] of COUPONS.entries()) {
-    await createHeatTreatment(pastServices, {
-      projectId,
-      steel,
-      thicknessMm: 3,
-      date: getOffsetDate(pastServices, -index),
-      steps: [
-        createHoldStep('austenitize', { temperatureC: 815, holdMinutes: 10 }),
-        { type: 'quench', medium: 'fast_oil', startTemperatureC: null },
-        createHoldStep('temper', { temperatureC: temperC, holdMinutes: 60, cycleCount: 2 }),
-      ],
-      readings: hardnessesHrc.map(createTemperedReading),
-      note: '',
-    });
+    await createHeatTreatment(
+      pastServices,
+      localizeSample(services, {
+        projectId,
+        steel,
+        thicknessMm: 3,
+        date: getOffsetDate(pastServices, -index),
+        steps: [
+          createHoldStep('austenitize', { temperatureC: 815, holdMinutes: 10 }),
+          { type: 'quench', medium: 'fast_oil', startTemperatureC: null },
+          createHoldStep('temper', { temperatureC: temperC, holdMinutes: 60, cycleCount: 2 }),
+        ],
+        readings: hardnessesHrc.map(createTemperedReading),
+        note: '',
+      }),
+    );
   }
 }

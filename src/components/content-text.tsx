@@ -6,9 +6,6 @@ import { splitTermLinks } from '../domain/glossary/term-links';
 import { GlossaryTermSheet } from './glossary-term-sheet';
 import { Text, type TextProps } from './text';
 
-/** Becomes a no-break space, so that a figure never wraps away from its unit. */
-const SPACE_BEFORE_UNIT = /(\d) (?=°|%|(?:mm|in|kg|lb|HRC)\b)/g;
-
 type ContentTextProps = Omit<TextProps, 'children'> & { text: string };
 
 /** Shows bundled text in the user's units. Each `[[term-id]]` link opens its definition in a sheet. */
@@ -18,23 +15,22 @@ export function ContentText({ text, ...textProps }: ContentTextProps): ReactNode
   return (
     <>
       <Text {...textProps}>
-        {splitTermLinks(formatContentText(text).replace(SPACE_BEFORE_UNIT, '$1\u00a0')).map(
-          (segment, index) =>
-            segment.term ? (
-              <Text
-                key={index}
-                role="link"
-                variant={textProps.variant}
-                weight={textProps.weight}
-                color="accent"
-                style={styles.link}
-                onPress={() => setOpenTerm(segment.term)}
-              >
-                {segment.text}
-              </Text>
-            ) : (
-              segment.text
-            ),
+        {splitTermLinks(formatContentText(text)).map((segment, index) =>
+          segment.term ? (
+            <Text
+              key={index}
+              role="link"
+              variant={textProps.variant}
+              weight={textProps.weight}
+              color="accent"
+              style={styles.link}
+              onPress={() => setOpenTerm(segment.term)}
+            >
+              {segment.text}
+            </Text>
+          ) : (
+            segment.text
+          ),
         )}
       </Text>
       {openTerm && <GlossaryTermSheet term={openTerm} onChange={setOpenTerm} />}

@@ -17,6 +17,9 @@ import { LENGTH_UNITS, type Range, TEMPERATURE_UNITS } from '../domain/units/uni
 import { useServices } from './services-context';
 import { useSettings } from './settings-context';
 
+/** Becomes a no-break space, so that a figure never wraps away from its unit. */
+const SPACE_BEFORE_UNIT = /(\d) (?=°|%|(?:mm|in|kg|lb|HRC)\b)/g;
+
 export type Formatter = {
   /** For the domain functions that build their own text. */
   options: FormatOptions;
@@ -61,7 +64,8 @@ function createFormatter(options: FormatOptions): Formatter {
     formatReferenceTemperature: (temperatureC) => formatReferenceTemperature(temperatureC, options),
     formatReferenceRange: (rangeC) => formatReferenceRange(rangeC, options),
     formatMass: (massGrams) => formatMass(massGrams, options),
-    formatContentText: (text) => formatContentText(text, options),
+    formatContentText: (text) =>
+      formatContentText(text, options).replace(SPACE_BEFORE_UNIT, '$1\u00a0'),
     formatDuration: (minutes) => formatDuration(minutes, options),
     formatMoney: (amountCents) => formatMoney(amountCents, options),
   };

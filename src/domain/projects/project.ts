@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BAR_SHAPES } from '../bar-stock';
+import { applyStockShape, BAR_SHAPES } from '../bar-stock';
 import { createDimensionsSchema, EMPTY_DIMENSIONS, LENGTH_RULE } from '../dimensions';
 import { estimateLineSchema } from '../estimate';
 import { localDateSchema } from '../local-date';
@@ -34,12 +34,8 @@ export const projectFieldsSchema = z.object({
 });
 export type ProjectInput = z.infer<typeof projectFieldsSchema>;
 
-/** Round and square stock has no thickness field: it is as thick as it is wide. */
 export const projectInputSchema = z.preprocess(
-  (input: ProjectInput) =>
-    input.stockShape === 'flat'
-      ? input
-      : { ...input, stock: { ...input.stock, thicknessMm: input.stock.widthMm } },
+  (input: ProjectInput) => ({ ...input, stock: applyStockShape(input.stockShape, input.stock) }),
   projectFieldsSchema,
 );
 

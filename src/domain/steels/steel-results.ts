@@ -11,7 +11,7 @@ const RESETTING_STEP_TYPES: StepType[] = ['normalize', 'anneal', 'austenitize', 
 export type SteelResult = Pick<
   HeatTreatment,
   'id' | 'date' | 'thicknessMm' | 'steps' | 'readings'
-> & { projectName: string };
+> & { projectName: string; serialNumber: number };
 
 export type SteelSpelling = { text: string; recordCount: number; lastDate: LocalDate };
 

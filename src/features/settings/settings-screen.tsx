@@ -81,8 +81,8 @@ function DisplaySections(): ReactNode {
             onChange={(unitSystem) => changeSettings({ unitSystem })}
           />
           <Text variant="small" color="textSecondary">
-            Switching never changes a saved figure. Any field also takes the other units, such as
-            3/16″, 6 mm or 400 °F.
+            Switching never changes a saved figure. Inch fields take fractions, such as 3/16 or
+            1-1/2.
           </Text>
         </Card>
         <CurrencyCard />

@@ -120,7 +120,15 @@ function selectResults(
   offset: number = 0,
 ): Promise<SteelResult[]> {
   return transaction
-    .select({ id, date, thicknessMm, steps, readings, projectName: projects.name })
+    .select({
+      id,
+      date,
+      thicknessMm,
+      steps,
+      readings,
+      projectName: projects.name,
+      serialNumber: projects.serialNumber,
+    })
     .from(heatTreatments)
     .innerJoin(projects, eq(projects.id, heatTreatments.projectId))
     .where(condition)

@@ -22,6 +22,7 @@ import { convertFromCelsius } from '../../../domain/units/units';
 export const COOLING_PLOT_HEIGHT = 232;
 const PLOT = { left: 36, top: 8, bottom: COOLING_PLOT_HEIGHT - 24 };
 const MARTENSITE_LABEL_WIDTH = 100;
+const LABEL_HEIGHT = 16;
 const NOSE_LABEL_WIDTH = 36;
 
 type CoolingCurvePlotProps = {
@@ -95,6 +96,16 @@ export function CoolingCurvePlot({
 
   const nosePath = buildPath(nose.outline) ?? '';
   const martensiteY = getY(hardening.martensiteStartTemperatureC);
+  const martensiteLabelX = findLabelX(
+    PLOT.left + 4,
+    MARTENSITE_LABEL_WIDTH,
+    hardening.martensiteStartTemperatureC,
+  );
+  const isLabelUnderNose = nose.outline.some(
+    ({ timeSeconds, temperatureC }) =>
+      getY(temperatureC) > martensiteY - LABEL_HEIGHT &&
+      scaleX(timeSeconds) < martensiteLabelX + MARTENSITE_LABEL_WIDTH,
+  );
   const tip = { x: scaleX(nose.tip.timeSeconds), y: getY(nose.tip.temperatureC) };
 
   return (
@@ -159,8 +170,8 @@ export function CoolingCurvePlot({
         text="Nose"
       />
       <ChartLabel
-        x={findLabelX(PLOT.left + 4, MARTENSITE_LABEL_WIDTH, hardening.martensiteStartTemperatureC)}
-        y={martensiteY - 10}
+        x={martensiteLabelX}
+        y={martensiteY + (isLabelUnderNose ? 11 : -10)}
         color="info"
         text="Martensite starts"
       />

@@ -27,7 +27,11 @@ export function ResultCard({ result }: { result: SteelResult }): ReactNode {
             {result.projectName}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {joinDetails([formatShortDate(result.date, today), formatLength(result.thicknessMm)])}
+            {joinDetails([
+              `No. ${result.serialNumber}`,
+              formatShortDate(result.date, today),
+              formatLength(result.thicknessMm),
+            ])}
           </Text>
         </Column>
         <Outcome readings={result.readings} />

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
-import { Circle } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { type ColorName, useColors } from '../../../components/theme';
 import { useSettings } from '../../../context/settings-context';
 import type { TemperingPoint } from '../../../domain/steels/steel';
@@ -8,6 +8,9 @@ import type { TemperOption } from '../../../domain/steels/tempering';
 import { getChartAxes } from '../../../domain/steels/tempering-chart';
 import { convertFromCelsius, type Range } from '../../../domain/units/units';
 import { Axes, BrittleZone, CurveSegment, Marker, PLOT, type Scales } from './plot-layers';
+
+/** A circle of radius 4.5 around the current point. */
+const RELATIVE_DOT_PATH = 'm-4.5 0a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0 -9 0';
 
 type PlottedCurve = { segments: TemperingPoint[][]; color: ColorName; isEstimate: boolean };
 
@@ -62,17 +65,24 @@ export function TemperingPlot({
         )),
       )}
       {marker && <Marker scales={scales} temper={marker} />}
-      {readings.map(({ temperatureC, hardnessHrc }, index) => (
-        <Circle
-          key={index}
-          cx={scales.x(temperatureC)}
-          cy={scales.y(hardnessHrc)}
-          r={4.5}
+      {readings.length > 0 && (
+        <Path
+          d={buildDotsPath(readings, scales)}
           fill={colors.info}
           stroke={colors.surface}
           strokeWidth={1.5}
         />
-      ))}
+      )}
     </>
   );
+}
+
+/** One path holds every dot: an element for each costs more than the rest of the chart. */
+function buildDotsPath(points: TemperingPoint[], scales: Scales): string {
+  return points
+    .map(
+      ({ temperatureC, hardnessHrc }) =>
+        `M${scales.x(temperatureC)} ${scales.y(hardnessHrc)}${RELATIVE_DOT_PATH}`,
+    )
+    .join('');
 }

@@ -48,14 +48,12 @@ export async function insertForgingSession(
   projectId: string,
   input: ForgingSessionInput,
 ): Promise<void> {
-  await transaction
-    .insert(forgingSessions)
-    .values({
-      ...input,
-      id: services.generateId(),
-      projectId,
-      createdAt: services.getCurrentTime(),
-    });
+  await transaction.insert(forgingSessions).values({
+    ...input,
+    id: services.generateId(),
+    projectId,
+    createdAt: services.getCurrentTime(),
+  });
 }
 
 export function updateForgingSession(

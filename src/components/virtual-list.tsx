@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
+import { NavigationContext } from 'expo-router/react-navigation';
 import { createContext, type ReactNode, use, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from './theme';
@@ -14,7 +14,7 @@ type VirtualListProps<Item> = FlashListProps<Item> & {
 
 /** Mounts only the visible rows. Rows are recycled, so they must hold no state of their own. */
 export function VirtualList<Item>({ pagedQuery, ...listProps }: VirtualListProps<Item>): ReactNode {
-  const navigation = useNavigation();
+  const navigation = use(NavigationContext);
   const itemCountRef = useRef(0);
   useLayoutEffect(() => {
     itemCountRef.current = listProps.data?.length ?? 0;
@@ -22,7 +22,7 @@ export function VirtualList<Item>({ pagedQuery, ...listProps }: VirtualListProps
 
   function loadNextPage(): void {
     // The rows of a covered screen can measure as zero high, so that its end is always near.
-    if (!navigation.isFocused()) return;
+    if (navigation && !navigation.isFocused()) return;
     if (pagedQuery?.hasNextPage) void pagedQuery.fetchNextPage({ cancelRefetch: false });
   }
   return (

@@ -20,7 +20,9 @@ export function formatNumber(
   maxDecimalCount: number,
   decimalSeparator: DecimalSeparator,
 ): string {
-  return String(Number(value.toFixed(maxDecimalCount))).replace('.', decimalSeparator);
+  // In binary, 3.175 is just under the tie, so toFixed alone gives 3.17.
+  const adjustedValue = value * (1 + 4 * Number.EPSILON);
+  return String(Number(adjustedValue.toFixed(maxDecimalCount))).replace('.', decimalSeparator);
 }
 
 /** Formats a length without its unit. Inches show a fraction only for an exact 64th. */

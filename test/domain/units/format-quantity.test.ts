@@ -22,6 +22,10 @@ test.each([
   expect(formatLength(lengthMm, IMPERIAL)).toBe(expectedText);
 });
 
+test('rounds 1/8 in up to 3.18 mm', () => {
+  expect(formatLength(3.175, METRIC)).toBe('3.18 mm');
+});
+
 test('rounds a library temperature to 5 °F', () => {
   expect(formatReferenceTemperature(815, IMPERIAL)).toBe('1500 °F');
 });

@@ -4,6 +4,7 @@ import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { type ColorName, RADII, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 const VARIANT_COLORS = {
   primary: { fill: 'accent', content: 'onAccent' },
@@ -33,6 +34,8 @@ export function Button({
   isFlexible,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  // Buttons that share a narrow row need the icon's room for their labels.
+  const isCompact = useIsNarrowWindow() && isFlexible;
   const { fill, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -42,7 +45,7 @@ export function Button({
       style={[styles.button, { backgroundColor: colors[fill] }, isFlexible && styles.flexible]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isBusy && icon && <Icon icon={icon} color={content} />}
+      {!isBusy && !isCompact && icon && <Icon icon={icon} color={content} />}
       <Text color={content} weight="semibold" align="center">
         {label}
       </Text>

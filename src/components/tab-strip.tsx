@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from './text';
 import { SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 type TabStripProps<Tab> = { tabs: readonly Tab[]; selectedTab: Tab; onSelect: (tab: Tab) => void };
 
@@ -14,7 +13,7 @@ export function TabStrip<Tab extends string>({
   onSelect,
 }: TabStripProps<Tab>): ReactNode {
   const colors = useColors();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <ScrollView
       horizontal

@@ -45,6 +45,12 @@ export const EDGE_ANGLES: EdgeAngle[] = [
     angleDegrees: 30,
     bevelCount: 2,
   },
+  {
+    purpose: 'Axe or hatchet',
+    description: 'Convex; more for splitting',
+    angleDegrees: 18,
+    bevelCount: 2,
+  },
   { purpose: 'Paring chisel', description: 'Hand pressure only', angleDegrees: 20, bevelCount: 1 },
   { purpose: 'Bench chisel', description: 'Light mallet work', angleDegrees: 25, bevelCount: 1 },
   {

@@ -17,7 +17,10 @@ import { Answer } from '../calculator/result-card';
 import { EdgeDrawing } from './edge-drawing';
 
 const EDGE_GROUPS = [
-  { title: 'Knives, per side', edges: EDGE_ANGLES.filter(({ bevelCount }) => bevelCount === 2) },
+  {
+    title: 'Knives and axes, per side',
+    edges: EDGE_ANGLES.filter(({ bevelCount }) => bevelCount === 2),
+  },
   { title: 'Chisels, one bevel', edges: EDGE_ANGLES.filter(({ bevelCount }) => bevelCount === 1) },
 ];
 

@@ -2,7 +2,7 @@ import { getLibrarySchedule } from '../../src/domain/heat-treatment/library-sche
 import { EMPTY_PROJECT_INPUT } from '../../src/domain/projects/project';
 import { findSteel } from '../../src/domain/steels/steel-library';
 import { createForgingSession } from '../../src/services/database/forging-sessions';
-import { createHeatTreatment } from '../../src/services/database/heat-treatments';
+import { createHeatTreatments } from '../../src/services/database/heat-treatments';
 import { insertPhotoRow, listPhotos, setPhotoCaption } from '../../src/services/database/photos';
 import { createProject, setProjectAbandoned } from '../../src/services/database/projects';
 import { listStages, setStageCompleted } from '../../src/services/database/stages';
@@ -59,14 +59,16 @@ async function seedProjectHistory(
     const defaults = await getHeatTreatmentDefaults(services, projectId);
     const steel = findSteel(defaults.steel.id);
     const date = getOffsetDate(services, index + 1 - heatTreatments.length);
-    await createHeatTreatment(services, {
-      ...defaults,
-      date,
-      steps: steel ? getLibrarySchedule(steel, services.locale.unitSystem) : [],
-      readings: [],
-      note: '',
-      ...heatTreatment,
-    });
+    await createHeatTreatments(services, [
+      {
+        ...defaults,
+        date,
+        steps: steel ? getLibrarySchedule(steel, services.locale.unitSystem) : [],
+        readings: [],
+        note: '',
+        ...heatTreatment,
+      },
+    ]);
   }
   const completedStages = (await listStages(services, projectId)).slice(0, completedStageCount);
   for (const [index, stage] of completedStages.entries()) {

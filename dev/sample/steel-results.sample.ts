@@ -1,7 +1,7 @@
 import { createHoldStep } from '../../src/domain/heat-treatment/step';
 import { EMPTY_PROJECT_INPUT } from '../../src/domain/projects/project';
 import { createLibraryChoice } from '../../src/domain/steels/steel-choice';
-import { createHeatTreatment } from '../../src/services/database/heat-treatments';
+import { createHeatTreatments } from '../../src/services/database/heat-treatments';
 import { createProject } from '../../src/services/database/projects';
 import type { Services } from '../../src/services/services';
 import { createTemperedReading } from './sample-projects';
@@ -29,8 +29,7 @@ export async function seedSample(services: Services): Promise<void> {
     type: 'other',
   });
   for (const [index, { steel, temperC, hardnessesHrc }] of COUPONS.entries()) {
-    await createHeatTreatment(
-      pastServices,
+    await createHeatTreatments(pastServices, [
       localizeSample(services, {
         projectId,
         steel,
@@ -44,6 +43,6 @@ export async function seedSample(services: Services): Promise<void> {
         readings: hardnessesHrc.map(createTemperedReading),
         note: '',
       }),
-    );
+    ]);
   }
 }

@@ -63,7 +63,7 @@ function ReadFailure({ onRetry }: { onRetry: () => void }): ReactNode {
   );
 }
 
-export function LoadingIndicator(): ReactNode {
+function LoadingIndicator(): ReactNode {
   const colors = useColors();
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {

@@ -2,7 +2,7 @@ import { EMPTY_DIMENSIONS } from '../../src/domain/dimensions';
 import { createHoldStep } from '../../src/domain/heat-treatment/step';
 import { EMPTY_PROJECT_INPUT } from '../../src/domain/projects/project';
 import { createForgingSession } from '../../src/services/database/forging-sessions';
-import { createHeatTreatment } from '../../src/services/database/heat-treatments';
+import { createHeatTreatments } from '../../src/services/database/heat-treatments';
 import { createProject } from '../../src/services/database/projects';
 
 export const METRIC = { unitSystem: 'metric', decimalSeparator: '.' };
@@ -45,8 +45,8 @@ export function seedForgingSession(services, projectId, fields = {}) {
 }
 
 /** Returns the id of a record of 4 mm of 1084, quenched in fast oil from 815 °C. */
-export function seedHeatTreatment(services, projectId, fields = {}) {
-  return createHeatTreatment(services, {
+export async function seedHeatTreatment(services, projectId, fields = {}) {
+  const input = {
     projectId,
     steel: STEEL_1084,
     thicknessMm: 4,
@@ -55,5 +55,7 @@ export function seedHeatTreatment(services, projectId, fields = {}) {
     readings: [],
     note: '',
     ...fields,
-  });
+  };
+  const [heatTreatmentId] = await createHeatTreatments(services, [input]);
+  return heatTreatmentId;
 }

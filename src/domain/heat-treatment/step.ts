@@ -40,7 +40,7 @@ export const TEMPERATURE_RULE: NumberRule = { quantity: TEMPERATURE, min: -273.1
 export const HEATING_TEMPERATURE_RULE: NumberRule = { ...TEMPERATURE_RULE, min: 0 };
 export const HOLD_RULE: NumberRule = { quantity: DURATION, min: 0, max: 7 * 24 * 60 };
 
-export const holdStepSchema = z
+const holdStepSchema = z
   .object({
     type: z.enum(STEP_TYPES).exclude(['quench']),
     temperatureC: createNumberSchema(TEMPERATURE_RULE).nullable(),
@@ -56,7 +56,7 @@ export const holdStepSchema = z
   );
 export type HoldStep = z.infer<typeof holdStepSchema>;
 
-export const quenchStepSchema = z.object({
+const quenchStepSchema = z.object({
   type: z.literal('quench'),
   medium: z.enum(QUENCH_MEDIA, 'Choose what you quenched in, or remove this step.'),
   /** Temperature of the work. Null means the austenitizing temperature. */

@@ -45,7 +45,7 @@ export const ITEM_QUANTITY_RULE: NumberRule = {
 };
 export const COST_RULE: NumberRule = { quantity: MONEY, min: 0, max: 1e10, isInteger: true };
 
-export const itemFieldsSchema = z.object({
+const itemFieldsSchema = z.object({
   category: z.enum(ITEM_CATEGORIES),
   /** May be empty for bar stock. Display it through getItemName. */
   name: z.string().trim(),

@@ -40,16 +40,6 @@ export function listHeatTreatmentDetails(
   });
 }
 
-/** Returns the new record's id. */
-export function createHeatTreatment(
-  services: Services,
-  input: HeatTreatmentInput,
-): Promise<string> {
-  return services.database.runTransaction((transaction) =>
-    insertHeatTreatment(transaction, services, input),
-  );
-}
-
 /** Saves all of `inputs` or none, and returns the new records' ids. */
 export function createHeatTreatments(
   services: Services,

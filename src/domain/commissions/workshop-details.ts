@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { PixelSize } from '../projects/photo';
+import { limitImageSize, type PixelSize } from '../projects/photo';
 import { joinDetails } from '../text';
 import { LARGE_MASS_UNITS } from '../units/mass';
 import { createNumberSchema, type NumberRule } from '../units/number-rule';
@@ -69,9 +69,8 @@ export function getWorkshopTax({ taxName, taxRatePercent }: WorkshopDetails): Ta
 }
 
 /** Shrinks the longer side to 256 px, which keeps the image small enough for a preference. */
-export function getMarkImageSize({ width, height }: PixelSize): PixelSize {
-  const divisor = Math.max(MAX_MARK_SIDE_PX, width, height) / MAX_MARK_SIDE_PX;
-  return { width: Math.ceil(width / divisor), height: Math.ceil(height / divisor) };
+export function getMarkImageSize(sourceSize: PixelSize): PixelSize {
+  return limitImageSize(sourceSize, MAX_MARK_SIDE_PX);
 }
 
 export function formatContactLine({ address, contact }: WorkshopDetails): string {

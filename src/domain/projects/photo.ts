@@ -15,9 +15,13 @@ export const captionSchema = z.string().trim();
 
 const MAX_PHOTO_SIDE_PX = 1600;
 
-/** Shrinks the longer side to 1600 px. Never enlarges. */
-export function getStoredPhotoSize({ width, height }: PixelSize): PixelSize {
-  const scale = Math.min(1, MAX_PHOTO_SIDE_PX / Math.max(width, height));
+export function getStoredPhotoSize(sourceSize: PixelSize): PixelSize {
+  return limitImageSize(sourceSize, MAX_PHOTO_SIDE_PX);
+}
+
+/** Shrinks the longer side to `maxSidePx`. Never enlarges. */
+export function limitImageSize({ width, height }: PixelSize, maxSidePx: number): PixelSize {
+  const scale = Math.min(1, maxSidePx / Math.max(width, height));
   return {
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),

@@ -1,13 +1,14 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../../components/button';
 import { EmptyState, IconMedallion } from '../../components/empty-state';
 import { Column } from '../../components/layout';
+import { ProgressBar } from '../../components/progress-bar';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
-import { RADII, useColors } from '../../components/theme';
+import { useColors } from '../../components/theme';
 import { useWakeLock } from '../../context/use-wake-lock';
 import type { BackupProgress, BackupStage } from '../../services/backup/backup-task';
 
@@ -68,9 +69,7 @@ function StageProgress({ stage, fraction }: BackupProgress): ReactNode {
       accessible
       style={styles.frame}
     >
-      <View style={[styles.bar, { backgroundColor: colors.border }]}>
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
-      </View>
+      <ProgressBar fraction={fraction} color="accent" />
       <Text variant="figure" align="center">{`${percent} %`}</Text>
     </Column>
   );
@@ -78,5 +77,4 @@ function StageProgress({ stage, fraction }: BackupProgress): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { width: 260, minHeight: 52 },
-  bar: { height: 8, borderRadius: RADII.pill },
 });
